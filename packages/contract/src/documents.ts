@@ -1,0 +1,5 @@
+import { refusals } from "./core/refusal";
+
+export const documentsApi = {};
+
+export const documentRefusals = refusals({});

@@ -1,0 +1,5 @@
+import { refusals } from "./core/refusal";
+
+export const priceImportsApi = {};
+
+export const priceImportRefusals = refusals({});

@@ -1,0 +1,5 @@
+import { refusals } from "./core/refusal";
+
+export const queuesApi = {};
+
+export const queueRefusals = refusals({});

@@ -1,0 +1,5 @@
+import { refusals } from "./core/refusal";
+
+export const shipmentsApi = {};
+
+export const shipmentRefusals = refusals({});
