@@ -1,0 +1,54 @@
+create table captures (
+  id uuid primary key default gen_random_uuid(),
+  org_id uuid not null default actor_org(),
+  hunter_id uuid not null,
+  code text not null unique check (length(code) = 12),
+  species text not null check (species in ('deer', 'boar', 'bear', 'other')),
+  species_other text,
+  captured_at timestamptz(3) not null,
+  place_name text not null,
+  lat double precision,
+  lng double precision,
+  method text not null check (method in ('trap', 'gun')),
+  sex text not null check (sex in ('male', 'female', 'unknown')),
+  age_class text not null check (age_class in ('adult', 'subadult', 'juvenile', 'unknown')),
+  estimated_grams integer check (estimated_grams between 1 and 500000),
+  notes text not null default '',
+  photo_ids uuid[] not null default '{}' check (cardinality(photo_ids) <= 3),
+  status text not null default 'registered',
+  recorded_by uuid not null default actor_id(),
+  constraint captures_species_named check (species <> 'other' or species_other is not null),
+  constraint captures_position_whole check ((lat is null) = (lng is null)),
+  constraint captures_hunter foreign key (org_id, hunter_id) references users (org_id, hunter_id),
+  -- Later stages repeat org_id and hunter_id, so that their policies need no join. This key keeps the copies true.
+  unique (id, org_id, hunter_id)
+);
+create index on captures (hunter_id, captured_at, id);
+create index on captures (org_id, captured_at, id);
+create index on captures (org_id, status, captured_at, id);
+call count_revisions('captures');
+call log_changes('captures');
+call open_to_staff('captures');
+call open_to_its_hunter('captures');
+
+-- Nobody is granted the status: it follows from the stages that exist.
+grant insert (hunter_id, code),
+  insert (species, species_other, captured_at, place_name, lat, lng, method, sex, age_class, estimated_grams, notes, photo_ids),
+  update (species, species_other, captured_at, place_name, lat, lng, method, sex, age_class, estimated_grams, notes, photo_ids)
+  on captures to gm_hunter, gm_staff;
+grant delete on captures to gm_hunter, gm_admin;
+
+-- A trigger, because a policy would skip the row in silence.
+create function lock_delivered_capture() returns trigger language plpgsql as $$
+begin
+  if old.status <> 'registered' then perform refuse('capture_locked'); end if;
+  return coalesce(new, old);
+end $$;
+create trigger lock_delivered_capture before update or delete on captures
+for each row when (actor_is_hunter()) execute function lock_delivered_capture();
+
+-- Reception tells "another processor's" from "unknown", and learns nothing more.
+create function code_exists(scanned text) returns boolean language sql stable security definer set search_path = public, pg_temp
+return exists (select from captures where code = scanned);
+revoke execute on function code_exists from public;
+grant execute on function code_exists to gm_staff;
