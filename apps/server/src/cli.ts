@@ -1,0 +1,13 @@
+#!/usr/bin/env node
+import { Command } from "commander";
+import { orgCommand } from "./cli/org";
+import { serveCommand } from "./cli/serve";
+import { VERSION } from "./version";
+
+const program = new Command("game-meat")
+  .description("Game Meat Trading")
+  .version(VERSION)
+  .addCommand(serveCommand)
+  .addCommand(orgCommand);
+
+await program.parseAsync().catch((error: Error) => program.error(`game-meat: ${error.message}`));

@@ -1,0 +1,14 @@
+import type { Pool } from "./sql";
+
+export interface Listener {
+  onMessage(payload: string): void;
+  /** Listening has started, or started again after a gap in which messages were lost. */
+  onListening(): void;
+}
+
+/** A migrated database whose connections idle as `gm_server`. */
+export interface Connection {
+  pool: Pool;
+  listen(channel: string, listener: Listener): Promise<void>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,4 @@
+import { analysisApi } from "@game-meat/contract/analysis";
+import { implement } from "../../http/handlers";
+
+export const analysisRoutes = implement(analysisApi, {});

@@ -1,0 +1,37 @@
+import { randomBytes } from "node:crypto";
+import { captureRefusals, capturesApi } from "@game-meat/contract/captures";
+import { CODE_ENTROPY_BYTES, codeFromBytes } from "@game-meat/domain/codes";
+import { patchRow } from "../../db/revisions";
+import { columns, sql } from "../../db/sql";
+import { implement } from "../../http/handlers";
+import { approveDeletion } from "./deletion";
+import { captureJson, captureJsonWhere, capturePageJson, loadCapture, lockCapture } from "./queries";
+
+export const captureRoutes = implement(capturesApi, {
+  list: ({ query, db }) => db.read(capturePageJson(query)),
+
+  get: ({ params, db }) => db.read(captureJson(params.id)),
+
+  create({ body, actor, db }) {
+    const hunterId = body.hunterId ?? (actor.role === "hunter" ? actor.userId : undefined);
+    if (!hunterId) throw captureRefusals.unknown_hunter();
+    const code = body.code ?? codeFromBytes(randomBytes(CODE_ENTROPY_BYTES));
+    return db.write(
+      [sql`insert into captures ${columns({ ...body, hunterId, code })}`],
+      captureJsonWhere(sql`c.code = ${code}`),
+    );
+  },
+
+  update: ({ params: { id }, body, db }) =>
+    db.transaction(async (tx) => {
+      await patchRow(tx, "captures", id, body);
+      return loadCapture(tx, id);
+    }),
+
+  delete: ({ params: { id }, query, actor, db }) =>
+    db.transaction(async (tx) => {
+      const capture = await lockCapture(tx, id);
+      if (actor.role !== "hunter") await approveDeletion(tx, capture, "capture", query.confirm);
+      await tx`delete from captures where id = ${id}`;
+    }),
+});

@@ -1,0 +1,53 @@
+import { analysisRoutes } from "./analysis/routes";
+import { applicationRoutes } from "./applications/routes";
+import { authRoutes } from "./auth/routes";
+import { butcheringRoutes } from "./butchering/routes";
+import { captureRoutes } from "./captures/routes";
+import { changeLogRoutes } from "./change-log/routes";
+import { documentRoutes } from "./documents/routes";
+import { historyRoutes } from "./history/routes";
+import { importRoutes } from "./imports/routes";
+import { lotRoutes } from "./lots/routes";
+import { mapRoutes } from "./map/routes";
+import { monitoringRoutes } from "./monitoring/routes";
+import { notificationRoutes } from "./notifications/routes";
+import { organizationRoutes } from "./organization/routes";
+import { paymentRoutes } from "./payments/routes";
+import { photoRoutes } from "./photos/routes";
+import { priceImportRoutes } from "./price-imports/routes";
+import { priceRoutes } from "./prices/routes";
+import { purchaseRoutes } from "./purchases/routes";
+import { queueRoutes } from "./queues/routes";
+import { receptionRoutes } from "./receptions/routes";
+import { shipmentRoutes } from "./shipments/routes";
+import { systemRoutes } from "./system/routes";
+import { traceRoutes } from "./trace/routes";
+import { userRoutes } from "./users/routes";
+
+export const endpoints = [
+  analysisRoutes,
+  applicationRoutes,
+  authRoutes,
+  butcheringRoutes,
+  captureRoutes,
+  changeLogRoutes,
+  documentRoutes,
+  historyRoutes,
+  importRoutes,
+  lotRoutes,
+  mapRoutes,
+  monitoringRoutes,
+  notificationRoutes,
+  organizationRoutes,
+  paymentRoutes,
+  photoRoutes,
+  priceImportRoutes,
+  priceRoutes,
+  purchaseRoutes,
+  queueRoutes,
+  receptionRoutes,
+  shipmentRoutes,
+  systemRoutes,
+  traceRoutes,
+  userRoutes,
+].flat();

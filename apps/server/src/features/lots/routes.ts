@@ -1,0 +1,4 @@
+import { lotsApi } from "@game-meat/contract/lots";
+import { implement } from "../../http/handlers";
+
+export const lotRoutes = implement(lotsApi, {});

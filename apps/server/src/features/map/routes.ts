@@ -1,0 +1,4 @@
+import { mapApi } from "@game-meat/contract/map";
+import { implement } from "../../http/handlers";
+
+export const mapRoutes = implement(mapApi, {});

@@ -1,0 +1,4 @@
+import { monitoringApi } from "@game-meat/contract/monitoring";
+import { implement } from "../../http/handlers";
+
+export const monitoringRoutes = implement(monitoringApi, {});

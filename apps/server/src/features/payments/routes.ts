@@ -1,0 +1,4 @@
+import { paymentsApi } from "@game-meat/contract/payments";
+import { implement } from "../../http/handlers";
+
+export const paymentRoutes = implement(paymentsApi, {});

@@ -1,0 +1,4 @@
+import { photosApi } from "@game-meat/contract/photos";
+import { implement } from "../../http/handlers";
+
+export const photoRoutes = implement(photosApi, {});

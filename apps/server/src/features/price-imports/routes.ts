@@ -1,0 +1,4 @@
+import { priceImportsApi } from "@game-meat/contract/price-imports";
+import { implement } from "../../http/handlers";
+
+export const priceImportRoutes = implement(priceImportsApi, {});

@@ -1,0 +1,4 @@
+import { queuesApi } from "@game-meat/contract/queues";
+import { implement } from "../../http/handlers";
+
+export const queueRoutes = implement(queuesApi, {});

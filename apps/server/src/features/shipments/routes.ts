@@ -1,0 +1,4 @@
+import { shipmentsApi } from "@game-meat/contract/shipments";
+import { implement } from "../../http/handlers";
+
+export const shipmentRoutes = implement(shipmentsApi, {});

@@ -1,0 +1,4 @@
+import { traceApi } from "@game-meat/contract/trace";
+import { implement } from "../../http/handlers";
+
+export const traceRoutes = implement(traceApi, {});

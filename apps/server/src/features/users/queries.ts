@@ -1,0 +1,28 @@
+import type { QueryOf } from "@game-meat/contract/core/route";
+import type { usersApi } from "@game-meat/contract/users";
+import { jsonPage, jsonRow } from "../../db/json";
+import { allOf, sql } from "../../db/sql";
+
+const userColumns = () => sql`
+  u.id, u.revision, u.role, u.display_name as "displayName", u.kana, u.login_id as "loginId", u.email, u.phone, u.address,
+  u.invoice_reg_no as "invoiceRegNo", u.registered_from as "registeredFrom", u.registered_to as "registeredTo", u.active,
+  has_password(u.id) as "hasPassword"`;
+
+export const userJson = (id: string) => jsonRow(sql`select ${userColumns()} from users u where u.id = ${id}`);
+
+/** Whether user `u` answers to what was typed, by name, reading, login ID or phone. */
+export const personMatches = (search: string) =>
+  sql`strpos(search_key(concat_ws('|', u.display_name, u.kana, u.login_id, u.phone)), search_key(${search})) > 0`;
+
+export const userPageJson = ({ group, search, active, ...page }: QueryOf<typeof usersApi.list>) =>
+  jsonPage(page, {
+    select: userColumns(),
+    from: sql`users u`,
+    where: allOf(
+      group && sql`(u.role = 'hunter') = ${group === "hunters"}`,
+      search && personMatches(search),
+      active !== undefined && sql`u.active = ${active}`,
+    ),
+    orderBy: [sql`search_key(coalesce(nullif(u.kana, ''), u.display_name)) collate "C"`, sql`u.id`],
+    ascending: true,
+  });

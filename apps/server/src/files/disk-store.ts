@@ -1,0 +1,23 @@
+import { randomUUID } from "node:crypto";
+import { mkdir, open, rename, writeFile } from "node:fs/promises";
+import { dirname, join } from "node:path";
+import type { FileStore } from "./store";
+
+export const diskStore = (root: string): FileStore => ({
+  async put(key, bytes) {
+    const path = join(root, key);
+    const unfinished = `${path}.${randomUUID()}.part`;
+    await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+    await writeFile(unfinished, bytes, { flush: true });
+    await rename(unfinished, path);
+  },
+
+  async get(key) {
+    try {
+      return (await open(join(root, key))).createReadStream();
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code === "ENOENT") return null;
+      throw error;
+    }
+  },
+});

@@ -1,0 +1,58 @@
+import { allRefusals } from "@game-meat/contract/api";
+import { commonRefusals } from "@game-meat/contract/core/common-refusals";
+import { Refusal } from "@game-meat/contract/core/refusal";
+import type { Language, Wording } from "@game-meat/domain/wording";
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import postgres from "postgres";
+
+export const languageOf = ({ headers }: FastifyRequest): Language =>
+  headers["accept-language"]?.startsWith("ja") ? "ja" : "en";
+
+export function invalidInput(fields: Record<string, Wording>) {
+  const listed = (language: Language) =>
+    Object.entries(fields)
+      .map(([path, problem]) => `${path || "body"}: ${problem[language]}`)
+      .join("; ");
+  return commonRefusals.invalid_input({ problems: { en: listed("en"), ja: listed("ja") } }, fields);
+}
+
+/** The one place where SQLSTATEs get their meaning. */
+function fromDatabase({ code, message, detail, constraint_name: constraint = "" }: postgres.PostgresError) {
+  if (code === "GM000")
+    return allRefusals.find((refusal) => refusal.code === message)?.(JSON.parse(detail ?? "null") ?? undefined);
+  const declared = allRefusals.find(({ definition }) => definition.constraints?.includes(constraint));
+  if (declared) return declared();
+  if (code === "42501") return commonRefusals.not_permitted();
+  if (code.startsWith("23")) return commonRefusals.conflicts_with_records();
+  if (code.startsWith("22")) return commonRefusals.unreadable_request({ cause: "a value is out of range" });
+  // Lost connections, deadlocks, a full disk and a shutdown all pass.
+  if (/^(08|40|53|57)/.test(code)) return commonRefusals.service_unavailable();
+}
+
+const OUTAGE_CODES = /^(CONNECT|QUEUE_TIMEOUT|QUERY_TIMEOUT|ECONN|EPIPE|ENOTFOUND|EAI_AGAIN|ETIMEDOUT|ENOSPC)/;
+
+/** The refusal that an error stands for. Undefined means a fault of ours. */
+export function refusalOf(error: unknown, request?: FastifyRequest): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  if (error instanceof postgres.PostgresError) return fromDatabase(error);
+  const { code = "", statusCode = 500, message } = error as FastifyError;
+  if (statusCode === 413)
+    return commonRefusals.too_large({ limit: `${(request?.routeOptions.bodyLimit ?? 0) / 2 ** 20} MB` });
+  if (statusCode < 500) return commonRefusals.unreadable_request({ cause: message });
+  if (code === "NUL_CHARACTER") return commonRefusals.unreadable_request({ cause: "a value holds a NUL character" });
+  if (OUTAGE_CODES.test(code)) return commonRefusals.service_unavailable();
+}
+
+export function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply) {
+  const refusal = refusalOf(error, request) ?? commonRefusals.internal_error();
+  const { status } = refusal.definition;
+  if (status >= 500) {
+    // A database error's other fields quote the row, coordinates included.
+    const { code, stack } = error as FastifyError;
+    request.log.error({ code, stack, route: request.routeOptions.url }, "request failed");
+  }
+  return reply
+    .code(status)
+    .type("application/json; charset=utf-8")
+    .send({ error: refusal.bodyIn(languageOf(request)) });
+}

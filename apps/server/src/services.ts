@@ -1,0 +1,25 @@
+import { join } from "node:path";
+import type { Connection } from "./db/connection";
+import { connectPostgres } from "./db/postgres";
+import { diskStore } from "./files/disk-store";
+import type { FileStore } from "./files/store";
+import { type Derive, loadKeys } from "./keys";
+import type { Settings } from "./settings";
+
+/** What requests and commands share. */
+export interface Services extends Connection {
+  settings: Settings;
+  files: FileStore;
+  derive: Derive;
+}
+
+export async function openServices(settings: Settings): Promise<Services> {
+  if (!settings.databaseUrl) throw new Error("Set DATABASE_URL.");
+  const connection = await connectPostgres(settings.databaseUrl);
+  return {
+    ...connection,
+    settings,
+    files: diskStore(join(settings.dataDir, "files")),
+    derive: await loadKeys(connection.pool),
+  };
+}
