@@ -9,6 +9,7 @@ import { changeLogApi, changeLogRefusals } from "./change-log";
 import { commonRefusals } from "./core/common-refusals";
 import type { RefusalMaker } from "./core/refusal";
 import { documentRefusals, documentsApi } from "./documents";
+import { exportRefusals, exportsApi } from "./exports";
 import { historyApi, historyRefusals } from "./history";
 import { importRefusals, importsApi } from "./imports";
 import { lotRefusals, lotsApi } from "./lots";
@@ -36,6 +37,7 @@ export const api = {
   captures: capturesApi,
   changeLog: changeLogApi,
   documents: documentsApi,
+  exports: exportsApi,
   history: historyApi,
   imports: importsApi,
   lots: lotsApi,
@@ -65,6 +67,7 @@ export const allRefusals = [
   captureRefusals,
   changeLogRefusals,
   documentRefusals,
+  exportRefusals,
   historyRefusals,
   importRefusals,
   lotRefusals,

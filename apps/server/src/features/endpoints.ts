@@ -5,6 +5,7 @@ import { butcheringRoutes } from "./butchering/routes";
 import { captureRoutes } from "./captures/routes";
 import { changeLogRoutes } from "./change-log/routes";
 import { documentRoutes } from "./documents/routes";
+import { exportRoutes } from "./exports/routes";
 import { historyRoutes } from "./history/routes";
 import { importRoutes } from "./imports/routes";
 import { lotRoutes } from "./lots/routes";
@@ -32,6 +33,7 @@ export const endpoints = [
   captureRoutes,
   changeLogRoutes,
   documentRoutes,
+  exportRoutes,
   historyRoutes,
   importRoutes,
   lotRoutes,

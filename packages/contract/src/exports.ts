@@ -1,0 +1,5 @@
+import { refusals } from "./core/refusal";
+
+export const exportsApi = {};
+
+export const exportRefusals = refusals({});
