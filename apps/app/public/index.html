@@ -1,0 +1,23 @@
+<!doctype html>
+<html lang="ja">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta name="color-scheme" content="light dark" />
+    <title>Game Meat Trading</title>
+    <style>
+      html, body, #root { height: 100%; }
+      body { overflow: hidden; background: #faf7f0; }
+      #root { display: flex; }
+      :focus-visible { outline: 3px solid #b3361b; outline-offset: -1px; }
+      @media (prefers-color-scheme: dark) {
+        body { background: #151a17; }
+        :focus-visible { outline-color: #ff9c85; }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>JavaScript を有効にしてください。 This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

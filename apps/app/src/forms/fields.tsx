@@ -1,0 +1,93 @@
+import type { FieldValues } from "react-hook-form";
+import { DateInput } from "../platform/date-input";
+import { Checkbox } from "../ui/checkbox";
+import { Chips, type Choice } from "../ui/chips";
+import { Labelled } from "../ui/labelled";
+import { TextBox, type TextBoxProps } from "../ui/text-box";
+import { type FieldProps, useField } from "./use-field";
+
+type TextFieldProps<Values extends FieldValues> = FieldProps<Values> &
+  Omit<TextBoxProps, "value" | "onChangeText" | "label">;
+
+export function TextField<Values extends FieldValues>({
+  form,
+  name,
+  label,
+  hint,
+  optional,
+  ...input
+}: TextFieldProps<Values>) {
+  const { value, error, attach, change, goOn } = useField({ form, name }, true);
+  return (
+    <Labelled label={label} hint={hint} optional={optional} error={error}>
+      <TextBox
+        ref={attach}
+        label={label}
+        value={value ?? ""}
+        onChangeText={change}
+        invalid={error !== undefined}
+        {...(!input.multiline && {
+          onSubmitEditing: goOn,
+          enterKeyHint: "next",
+          submitBehavior: "submit",
+          blurOnSubmit: false,
+        })}
+        {...input}
+      />
+    </Labelled>
+  );
+}
+
+/** Holds kilograms as typed. Read it with `take(name, parseWeight(text))`, and fill it with `kgText`. */
+export const WeightField = <Values extends FieldValues>(props: TextFieldProps<Values>) => (
+  <TextField inputMode="decimal" unit="kg" figure {...props} />
+);
+
+/** Holds yen as typed. Read it with `take(name, parseYen(text))`. */
+export const YenField = <Values extends FieldValues>(props: TextFieldProps<Values>) => (
+  <TextField inputMode="numeric" unit="¥" figure {...props} />
+);
+
+export function ChoiceField<Values extends FieldValues>({
+  form,
+  name,
+  choices,
+  ...labels
+}: FieldProps<Values> & { choices: readonly Choice<string>[] }) {
+  const { value, error, change } = useField({ form, name });
+  return (
+    <Labelled {...labels} error={error}>
+      <Chips label={labels.label} choices={choices} value={value} onChange={change} />
+    </Labelled>
+  );
+}
+
+/** Holds a day, or an instant if `withTime`; empty for none. */
+export function DateField<Values extends FieldValues>({
+  form,
+  name,
+  withTime,
+  ...labels
+}: FieldProps<Values> & { withTime?: boolean }) {
+  const { value, error, change } = useField({ form, name });
+  return (
+    <Labelled {...labels} error={error}>
+      <DateInput
+        label={labels.label}
+        value={value ?? ""}
+        onChange={change}
+        withTime={withTime}
+        invalid={error !== undefined}
+      />
+    </Labelled>
+  );
+}
+
+export function CheckField<Values extends FieldValues>({ form, name, label, hint }: FieldProps<Values>) {
+  const { value, error, change } = useField({ form, name });
+  return (
+    <Labelled hint={hint} error={error}>
+      <Checkbox label={label} checked={value === true} onChange={change} />
+    </Labelled>
+  );
+}

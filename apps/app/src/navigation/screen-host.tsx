@@ -1,0 +1,56 @@
+import { type ComponentType, lazy, Suspense, useMemo } from "react";
+import { useSession } from "../api/session";
+import { useLanguage } from "../i18n/language";
+import { Screen, ScreenFrame } from "../ui/screen";
+import { Loading } from "../ui/states";
+import { useWide } from "../ui/theme";
+import type { ScreenDeclaration } from "./declare";
+import { menuFor } from "./menu";
+import { screens } from "./screens";
+import { tabsFor } from "./tab-bar";
+import { useNavigate } from "./use-navigate";
+
+const components = new Map<ScreenDeclaration, ComponentType>();
+
+function componentOf(declaration: ScreenDeclaration) {
+  const component = components.get(declaration) ?? lazy(declaration.load as () => Promise<{ default: ComponentType }>);
+  components.set(declaration, component);
+  return component;
+}
+
+interface ScreenHostProps {
+  name: string;
+  declaration: ScreenDeclaration;
+  params: object | undefined;
+}
+
+/** Fetches a screen's code, and gives it its title, its way back and its parameters. */
+export function ScreenHost({ name, declaration, params }: ScreenHostProps) {
+  const { user } = useSession();
+  const { back } = useNavigate();
+  const wide = useWide();
+  const shown = user || declaration.roles === "public" ? declaration : screens.SignIn;
+  const Component = componentOf(shown);
+
+  const entries = user ? (wide ? menuFor : tabsFor)(user.role) : [];
+  const entry = entries.find((each) => each.name === name);
+  const title = ((user && shown.menu?.label?.(user.role)) ?? shown.title)[useLanguage()];
+  // A menu's screen that was opened for one record, such as a hunter's documents, is a step down from that record.
+  const narrowed = Object.entries(params ?? {}).some(([param, value]) => param.endsWith("Id") && value);
+  const top = shown === screens.SignIn || (entry && !narrowed);
+  const frame = useMemo(() => ({ title, goBack: top ? undefined : back }), [title, top, back]);
+
+  return (
+    <ScreenFrame value={frame}>
+      <Suspense
+        fallback={
+          <Screen>
+            <Loading />
+          </Screen>
+        }
+      >
+        <Component key={shown.roles === "public" ? undefined : user?.id} {...params} />
+      </Suspense>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,53 @@
+import { analysisScreens } from "../features/analysis/screens";
+import { applicationScreens } from "../features/applications/screens";
+import { authScreens } from "../features/auth/screens";
+import { butcheringScreens } from "../features/butchering/screens";
+import { captureScreens } from "../features/captures/screens";
+import { changeLogScreens } from "../features/change-log/screens";
+import { documentScreens } from "../features/documents/screens";
+import { exportScreens } from "../features/exports/screens";
+import { historyScreens } from "../features/history/screens";
+import { homeScreens } from "../features/home/screens";
+import { importScreens } from "../features/imports/screens";
+import { lotScreens } from "../features/lots/screens";
+import { notificationScreens } from "../features/notifications/screens";
+import { organizationScreens } from "../features/organization/screens";
+import { paymentScreens } from "../features/payments/screens";
+import { priceScreens } from "../features/prices/screens";
+import { purchaseScreens } from "../features/purchases/screens";
+import { queueScreens } from "../features/queues/screens";
+import { receptionScreens } from "../features/receptions/screens";
+import { shipmentScreens } from "../features/shipments/screens";
+import { traceScreens } from "../features/trace/screens";
+import { userScreens } from "../features/users/screens";
+import type { ParamsOfScreen } from "./declare";
+
+export const screens = {
+  ...analysisScreens,
+  ...applicationScreens,
+  ...authScreens,
+  ...butcheringScreens,
+  ...captureScreens,
+  ...changeLogScreens,
+  ...documentScreens,
+  ...exportScreens,
+  ...historyScreens,
+  ...homeScreens,
+  ...importScreens,
+  ...lotScreens,
+  ...notificationScreens,
+  ...organizationScreens,
+  ...paymentScreens,
+  ...priceScreens,
+  ...purchaseScreens,
+  ...queueScreens,
+  ...receptionScreens,
+  ...shipmentScreens,
+  ...traceScreens,
+  ...userScreens,
+};
+
+export type ScreenName = keyof typeof screens;
+
+/** A screen's parameters, which are also its component's props. */
+export type Params<Name extends ScreenName> = ParamsOfScreen<(typeof screens)[Name]>;

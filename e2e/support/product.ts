@@ -1,0 +1,64 @@
+import { execFile, spawn } from "node:child_process";
+import { once } from "node:events";
+import { mkdtempSync, rmSync } from "node:fs";
+import { createServer } from "node:http";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { promisify } from "node:util";
+import sharp from "sharp";
+import { freePort, waitFor } from "../../testing/wait";
+
+const CLI = "apps/server/dist/cli.js";
+
+/** Stands in for the provider of map tiles. */
+async function serveTiles() {
+  const tile = await sharp({ create: { width: 256, height: 256, channels: 3, background: "#dfe8d8" } })
+    .png()
+    .toBuffer();
+  const server = createServer((_, response) => response.setHeader("content-type", "image/png").end(tile)).listen(
+    0,
+    "127.0.0.1",
+  );
+  await once(server, "listening");
+  return server;
+}
+
+/** The built product in a process of its own, on an empty embedded database. */
+export async function startProduct({ command = "serve", variables = {} } = {}) {
+  const dataDir = mkdtempSync(join(tmpdir(), "game-meat-"));
+  const [port, tiles] = await Promise.all([freePort(), serveTiles()]);
+  const url = `http://localhost:${port}`;
+  const TILE_URL = `http://127.0.0.1:${tiles.address().port}/{z}/{x}/{y}.png`;
+  const env = {
+    PATH: process.env.PATH,
+    TZ: "America/Los_Angeles",
+    DATA_DIR: dataDir,
+    PORT: `${port}`,
+    TILE_URL,
+    ...variables,
+  };
+
+  const server = spawn(process.execPath, [CLI, command], { env, stdio: ["ignore", "pipe", "inherit"] });
+  let output = "";
+  server.stdout.on("data", (text) => {
+    output += text;
+  });
+  await waitFor(() => server.exitCode === null && fetch(`${url}/api/health`));
+  if (server.exitCode !== null) throw new Error(`The server did not start. ${output}`);
+
+  const cli = async (...args) => (await promisify(execFile)(process.execPath, [CLI, ...args], { env })).stdout;
+  return {
+    url,
+    cli,
+    output: () => output,
+    createOrganization: async ({ name, loginId, language }) =>
+      JSON.parse(await cli("org", "create", "--name", name, "--admin", loginId, "--language", language, "--json"))
+        .invite,
+    async stop() {
+      server.kill("SIGKILL");
+      await once(server, "exit");
+      tiles.close();
+      rmSync(dataDir, { recursive: true, force: true });
+    },
+  };
+}
