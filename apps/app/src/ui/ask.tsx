@@ -107,7 +107,6 @@ function QuestionDialog({ question, settle }: Asked) {
           {rows
             .filter(({ value }) => value)
             .map((row, at) => (
-              // biome-ignore lint/suspicious/noArrayIndexKey: labels can repeat, and the rows never move
               <SummaryLine key={at} {...row} />
             ))}
         </View>
