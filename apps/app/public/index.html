@@ -9,10 +9,10 @@
       html, body, #root { height: 100%; }
       body { overflow: hidden; background: #faf7f0; }
       #root { display: flex; }
-      :focus-visible { outline: 3px solid #b3361b; outline-offset: -1px; }
+      :focus-visible { outline: 3px solid #2f7d55; outline-offset: -1px; }
       @media (prefers-color-scheme: dark) {
         body { background: #151a17; }
-        :focus-visible { outline-color: #ff9c85; }
+        :focus-visible { outline-color: #c5ecd3; }
       }
     </style>
   </head>

@@ -68,8 +68,8 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 2,
     borderColor: colors.forest,
     backgroundColor: colors.forestTint,
-    paddingLeft: space.xs,
-    paddingRight: 6,
+    paddingLeft: space.sm,
+    paddingRight: 10,
   },
   label: { flexShrink: 1 },
 }));
