@@ -9,8 +9,8 @@ export default defineConfig({
   test: {
     projects: [
       { test: { name: "unit", include: ["packages/**/*.test.ts", "apps/app/src/**/*.test.ts"] } },
-      { test: { name: "postgres", ...server, globalSetup: "testing/global-setup.ts" } },
-      { test: { name: "embedded", ...server } },
+      { test: { name: "postgres", ...server, globalSetup: ["testing/build-workers.ts", "testing/global-setup.ts"] } },
+      { test: { name: "embedded", ...server, globalSetup: "testing/build-workers.ts" } },
     ],
   },
 });

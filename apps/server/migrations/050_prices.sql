@@ -10,6 +10,7 @@ create table ranks (
   active boolean not null default true,
   unique (org_id, id)
 );
+create unique index ranks_name on ranks (org_id, search_key(name)) where active;
 call count_revisions('ranks');
 call log_changes('ranks', audience => 'hunters');
 call open_to_staff('ranks');
@@ -27,6 +28,7 @@ create table part_types (
   active boolean not null default true,
   unique (org_id, id)
 );
+create unique index part_types_name on part_types (org_id, species, search_key(name)) where active;
 call count_revisions('part_types');
 call log_changes('part_types', audience => 'hunters');
 call open_to_staff('part_types');
@@ -76,9 +78,22 @@ create table tax_rates (
   use text not null check (use in ('food', 'petFood')),
   effective_from date not null,
   percent integer not null check (percent between 0 and 100),
-  unique (org_id, use, effective_from)
+  constraint tax_rates_start unique (org_id, use, effective_from)
 );
 call log_changes('tax_rates', audience => 'hunters');
 call open_to_staff('tax_rates');
 call open_to_all_hunters('tax_rates');
 grant insert on tax_rates to gm_admin, gm_system;
+grant delete on tax_rates to gm_admin;
+
+-- A change of rate that has been announced but may not have become law. Each processor decides for itself.
+create table tax_proposal_answers (
+  id uuid primary key default gen_random_uuid(),
+  org_id uuid not null default actor_org() references organizations,
+  starts_on date not null,
+  answer text not null check (answer in ('accepted', 'dismissed')),
+  unique (org_id, starts_on)
+);
+call log_changes('tax_proposal_answers');
+call open_to_admins('tax_proposal_answers');
+grant insert, update (answer) on tax_proposal_answers to gm_admin;

@@ -70,3 +70,20 @@ begin
 end $$;
 create trigger fix_species_of_graded_capture after update of species on captures
 for each row when (new.species <> old.species) execute function fix_species_of_graded_capture();
+
+create function keep_used_tax_rate() returns trigger language plpgsql as $$
+begin
+  if exists (
+    select from purchases p join receptions r using (capture_id) join ranks k on k.id = p.rank_id
+    where p.org_id = old.org_id and k.use = old.use and p.tax_percent = old.percent and r.received_on >= old.effective_from
+      and not exists (
+        select from tax_rates later
+        where later.org_id = old.org_id and later.use = old.use and later.effective_from > old.effective_from
+          and later.effective_from <= r.received_on
+      )
+  ) then
+    perform refuse('tax_rate_in_use');
+  end if;
+  return null;
+end $$;
+create trigger keep_used_tax_rate after delete on tax_rates for each row execute function keep_used_tax_rate();

@@ -2,6 +2,7 @@
 import { Command } from "commander";
 import { orgCommand } from "./cli/org";
 import { serveCommand } from "./cli/serve";
+import { describeFailure } from "./http/errors";
 import { VERSION } from "./version";
 
 const program = new Command("game-meat")
@@ -10,4 +11,4 @@ const program = new Command("game-meat")
   .addCommand(serveCommand)
   .addCommand(orgCommand);
 
-await program.parseAsync().catch((error: Error) => program.error(`game-meat: ${error.message}`));
+await program.parseAsync().catch((error) => program.error(`game-meat: ${describeFailure(error)}`));

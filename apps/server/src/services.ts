@@ -1,5 +1,6 @@
 import { join } from "node:path";
 import type { Connection } from "./db/connection";
+import { connectEmbedded } from "./db/embedded/connect";
 import { connectPostgres } from "./db/postgres";
 import { diskStore } from "./files/disk-store";
 import type { FileStore } from "./files/store";
@@ -14,12 +15,12 @@ export interface Services extends Connection {
 }
 
 export async function openServices(settings: Settings): Promise<Services> {
-  if (!settings.databaseUrl) throw new Error("Set DATABASE_URL.");
-  const connection = await connectPostgres(settings.databaseUrl);
+  const { databaseUrl, dataDir } = settings;
+  const connection = await (databaseUrl ? connectPostgres(databaseUrl) : connectEmbedded(dataDir));
   return {
     ...connection,
     settings,
-    files: diskStore(join(settings.dataDir, "files")),
+    files: diskStore(join(dataDir, "files")),
     derive: await loadKeys(connection.pool),
   };
 }

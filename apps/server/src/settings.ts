@@ -9,6 +9,10 @@ const environment = {
   "DATA_DIR?": "string",
   "DATABASE_URL?": "string.url",
   "PUBLIC_URL?": "string.url.http",
+  "TILE_URL?": "string.url.http",
+  "TILE_CREDIT?": "string",
+  "RAYGUN_API_KEY?": "string",
+  "RAYGUN_URL?": "string.url.http",
 } as const;
 
 export function readSettings(variables: NodeJS.ProcessEnv) {
@@ -29,6 +33,11 @@ export function readSettings(variables: NodeJS.ProcessEnv) {
     host: env.HOST ?? "127.0.0.1",
     dataDir: resolve(env.DATA_DIR ?? envPaths("game-meat", { suffix: "" }).data),
     databaseUrl: env.DATABASE_URL,
+    tileUrl: env.TILE_URL ?? "https://cyberjapandata.gsi.go.jp/xyz/std/{z}/{x}/{y}.png",
+    tileCredit: env.TILE_CREDIT ?? "地理院タイル（国土地理院）",
+    raygun: env.RAYGUN_API_KEY
+      ? { apiKey: env.RAYGUN_API_KEY, url: new URL(env.RAYGUN_URL ?? "https://api.raygun.com") }
+      : undefined,
     publicUrl: new URL(env.PUBLIC_URL ?? `http://localhost:${port}`).origin,
   };
 }

@@ -5,7 +5,7 @@ import { applicationRefusals, applicationsApi } from "./applications";
 import { authApi, authRefusals } from "./auth";
 import { butcheringApi, butcheringRefusals } from "./butchering";
 import { captureRefusals, capturesApi } from "./captures";
-import { changeLogApi, changeLogRefusals } from "./change-log";
+import { changeLogApi } from "./change-log";
 import { commonRefusals } from "./core/common-refusals";
 import type { RefusalMaker } from "./core/refusal";
 import { documentRefusals, documentsApi } from "./documents";
@@ -13,7 +13,7 @@ import { exportRefusals, exportsApi } from "./exports";
 import { historyApi, historyRefusals } from "./history";
 import { importRefusals, importsApi } from "./imports";
 import { lotRefusals, lotsApi } from "./lots";
-import { mapApi, mapRefusals } from "./map";
+import { mapApi } from "./map";
 import { monitoringApi, monitoringRefusals } from "./monitoring";
 import { notificationsApi } from "./notifications";
 import { organizationApi } from "./organization";
@@ -22,7 +22,7 @@ import { photoRefusals, photosApi } from "./photos";
 import { priceImportRefusals, priceImportsApi } from "./price-imports";
 import { priceRefusals, pricesApi } from "./prices";
 import { purchaseRefusals, purchasesApi } from "./purchases";
-import { queueRefusals, queuesApi } from "./queues";
+import { queuesApi } from "./queues";
 import { receptionRefusals, receptionsApi } from "./receptions";
 import { shipmentRefusals, shipmentsApi } from "./shipments";
 import { systemApi, systemRefusals } from "./system";
@@ -65,20 +65,17 @@ export const allRefusals = [
   authRefusals,
   butcheringRefusals,
   captureRefusals,
-  changeLogRefusals,
   documentRefusals,
   exportRefusals,
   historyRefusals,
   importRefusals,
   lotRefusals,
-  mapRefusals,
   monitoringRefusals,
   paymentRefusals,
   photoRefusals,
   priceImportRefusals,
   priceRefusals,
   purchaseRefusals,
-  queueRefusals,
   receptionRefusals,
   shipmentRefusals,
   systemRefusals,

@@ -95,6 +95,12 @@ export const capture = object({
 });
 export type Capture = Infer<typeof capture>;
 
+const habits = object({
+  places: listOf({ placeName: "string", lat: capture.lat, lng: capture.lng }),
+  last: nullable({ species: capture.species, speciesOther: capture.speciesOther, method: capture.method }),
+});
+export type Habits = Infer<typeof habits>;
+
 export const capturesApi = {
   list: route({
     method: "GET",
@@ -120,6 +126,13 @@ export const capturesApi = {
     roles: EVERYONE,
     summary: "Read a capture with all of its stages",
     reply: capture,
+  }),
+  habits: route({
+    method: "GET",
+    path: "/users/:id/habits",
+    roles: EVERYONE,
+    summary: "A hunter's usual places and last answers, for their next capture to start from",
+    reply: habits,
   }),
   create: route({
     method: "POST",

@@ -1,4 +1,5 @@
 import type { MeatUse, Species } from "./animals";
+import { percentOf } from "./tax";
 import { divideDown, type Grams, sum, type Yen } from "./units";
 
 export const MAX_YEN_PER_KG: Yen = 100_000;
@@ -48,7 +49,6 @@ export type QuoteRefusal =
   | { code: "missing_price"; rank: string; part: string };
 
 export const lineAmount = (grams: Grams, yenPerKg: Yen): Yen => divideDown(grams * yenPerKg, 1000);
-export const taxOn = (subtotalYen: Yen, percent: number): Yen => divideDown(subtotalYen * percent, 100);
 
 /** Prices a grading. The screen previews with this and the server decides with it. */
 export function quotePurchase(terms: PriceTerms, animal: GradedAnimal, grading: Grading): Quote | QuoteRefusal {
@@ -77,7 +77,7 @@ export function quotePurchase(terms: PriceTerms, animal: GradedAnimal, grading: 
   const keepsRate = sameRank && !animal.retakeTaxRate;
   const taxPercent = keepsRate ? previous.taxPercent : terms.taxRates.find(({ use }) => use === rank.use)?.percent;
   if (taxPercent === undefined) return { code: "no_tax_rate" };
-  const taxYen = taxOn(subtotalYen, taxPercent);
+  const taxYen = percentOf(subtotalYen, taxPercent);
   return { lines, subtotalYen, taxPercent, taxYen, totalYen: subtotalYen + taxYen };
 }
 

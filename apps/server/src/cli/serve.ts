@@ -1,20 +1,43 @@
 import { Command } from "commander";
 import { setupLink } from "../features/auth/first-run";
+import { keepHouse } from "../housekeeping";
 import { buildServer } from "../http/server";
-import { openServices } from "../services";
+import { openServices, type Services } from "../services";
 import { readSettings } from "../settings";
+import { acceptCommands } from "./control";
+import { operations } from "./operations";
+
+export async function serve(services: Services) {
+  const { host, port, dataDir, databaseUrl, publicUrl } = services.settings;
+  const server = await buildServer(services, { level: "warn" });
+  const stopCommands = databaseUrl
+    ? undefined
+    : await acceptCommands(dataDir, async (name, input, output) => {
+        const work = operations.get(name);
+        if (!work) throw new Error("The running server is another version. Restart it first.");
+        await work(services, input as never, output);
+      });
+  const stopChores = keepHouse(services, server.log);
+
+  async function stop() {
+    stopChores();
+    await Promise.all([server.close(), stopCommands?.()]);
+    await services.close();
+  }
+
+  const link = await setupLink(services);
+  await server.listen({ host, port }).catch(async (error) => {
+    await stop();
+    throw error.code === "EADDRINUSE" ? new Error(`Port ${port} is in use. Stop what is on it, or set PORT.`) : error;
+  });
+  console.log(`Game Meat Trading is at ${publicUrl}\nData: ${dataDir}`);
+  if (link) console.log(`Set up your processor with this one-time link: ${link}`);
+
+  let stopping: Promise<void> | undefined;
+  // npm passes on a signal that the terminal has already sent, so a second one must not cut the first short.
+  for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => (stopping ??= stop()));
+}
 
 export const serveCommand = new Command("serve")
   .description("serve the API and the web app on one port")
-  .action(async () => {
-    const settings = readSettings(process.env);
-    const services = await openServices(settings);
-    const server = await buildServer(services, { level: "warn" });
-    await server.listen({ host: settings.host, port: settings.port });
-
-    console.log(`Game Meat Trading is at ${settings.publicUrl}\nData: ${settings.dataDir}`);
-    const link = await setupLink(services);
-    if (link) console.log(`Set up your processor with this one-time link: ${link}`);
-
-    for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => server.close().then(services.close));
-  });
+  .action(async () => serve(await openServices(readSettings(process.env))));

@@ -10,5 +10,7 @@ export interface Listener {
 export interface Connection {
   pool: Pool;
   listen(channel: string, listener: Listener): Promise<void>;
+  /** Upkeep that a database server would do by itself. */
+  tidy?(): Promise<void>;
   close(): Promise<void>;
 }

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { mkdir, open, rename, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import type { FileStore } from "./store";
+import { syncPath } from "./sync-path";
 
 export const diskStore = (root: string): FileStore => ({
   async put(key, bytes) {
@@ -10,6 +11,7 @@ export const diskStore = (root: string): FileStore => ({
     await mkdir(dirname(path), { recursive: true, mode: 0o700 });
     await writeFile(unfinished, bytes, { flush: true });
     await rename(unfinished, path);
+    syncPath(dirname(path));
   },
 
   async get(key) {

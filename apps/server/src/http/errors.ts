@@ -1,6 +1,7 @@
 import { allRefusals } from "@game-meat/contract/api";
 import { commonRefusals } from "@game-meat/contract/core/common-refusals";
 import { Refusal } from "@game-meat/contract/core/refusal";
+import { validate } from "@game-meat/contract/core/validate";
 import type { Language, Wording } from "@game-meat/domain/wording";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import postgres from "postgres";
@@ -14,6 +15,13 @@ export function invalidInput(fields: Record<string, Wording>) {
       .map(([path, problem]) => `${path || "body"}: ${problem[language]}`)
       .join("; ");
   return commonRefusals.invalid_input({ problems: { en: listed("en"), ja: listed("ja") } }, fields);
+}
+
+/** The value as its shape leaves it, or a refusal that names each field at fault. */
+export function checked<const Shape>(shape: Shape, value: unknown) {
+  const outcome = validate(shape, value);
+  if (outcome.problems) throw invalidInput(outcome.problems);
+  return outcome.value;
 }
 
 /** The one place where SQLSTATEs get their meaning. */
@@ -55,4 +63,10 @@ export function answerError(error: unknown, request: FastifyRequest, reply: Fast
     .code(status)
     .type("application/json; charset=utf-8")
     .send({ error: refusal.bodyIn(languageOf(request)) });
+}
+
+/** One line for a terminal. */
+export function describeFailure(error: unknown) {
+  const refusal = error instanceof postgres.PostgresError && error.code === "GM000" ? refusalOf(error) : undefined;
+  return (refusal ?? (error as Error)).message;
 }

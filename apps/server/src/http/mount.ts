@@ -7,7 +7,7 @@ import { type Actor, ActorDatabase, type Attempt } from "../db/database";
 import { JsonText } from "../db/json";
 import { bearerOf, verifyAccessToken } from "../features/auth/access-tokens";
 import type { Services } from "../services";
-import { invalidInput, languageOf } from "./errors";
+import { checked, languageOf } from "./errors";
 import type { Download, Endpoint } from "./handlers";
 
 declare module "fastify" {
@@ -17,13 +17,6 @@ declare module "fastify" {
 }
 
 const MAX_KEY_LENGTH = 200;
-
-function checked(shape: unknown, value: unknown) {
-  if (shape === undefined) return undefined;
-  const outcome = validate(shape, value);
-  if (outcome.problems) throw invalidInput(outcome.problems);
-  return outcome.value;
-}
 
 function paramsOf(request: FastifyRequest) {
   const params = request.params as Record<string, string>;
@@ -36,7 +29,7 @@ function paramsOf(request: FastifyRequest) {
 }
 
 function bodyOf(route: Route, { body }: FastifyRequest) {
-  if (!route.upload) return checked(route.body, body ?? {});
+  if (!route.upload) return route.body && checked(route.body, body ?? {});
   if (!Buffer.isBuffer(body))
     throw commonRefusals.unreadable_request({ cause: "send the file's bytes as application/octet-stream" });
   return body;
@@ -84,7 +77,7 @@ export function mount(server: FastifyInstance, services: Services, { route, hand
     async handler(request, reply) {
       const { actor } = request;
       const params = paramsOf(request);
-      const query = checked(route.query, request.query);
+      const query = route.query && checked(route.query, request.query);
       const body = bodyOf(route, request);
       const db = actor && new ActorDatabase(services.pool, actor, attemptOf(route, request, body, services));
       const call = { params, query, body, actor, db, language: languageOf(request), services, request, reply };

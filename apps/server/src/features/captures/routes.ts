@@ -5,12 +5,15 @@ import { patchRow } from "../../db/revisions";
 import { columns, sql } from "../../db/sql";
 import { implement } from "../../http/handlers";
 import { approveDeletion } from "./deletion";
+import { habitsJson } from "./habits";
 import { captureJson, captureJsonWhere, capturePageJson, loadCapture, lockCapture } from "./queries";
 
 export const captureRoutes = implement(capturesApi, {
   list: ({ query, db }) => db.read(capturePageJson(query)),
 
   get: ({ params, db }) => db.read(captureJson(params.id)),
+
+  habits: ({ params, db }) => db.read(habitsJson(params.id)),
 
   create({ body, actor, db }) {
     const hunterId = body.hunterId ?? (actor.role === "hunter" ? actor.userId : undefined);

@@ -1,10 +1,11 @@
+import type { PageQuery } from "@game-meat/contract/core/shapes";
 import type { Day } from "@game-meat/domain/calendar";
-import { jsonRow, jsonRows } from "../../db/json";
+import { jsonPage, jsonRow, jsonRows } from "../../db/json";
 import { sql } from "../../db/sql";
 
-export const rankColumns = () => sql`id, revision, name, criteria, use, sort_order as "sortOrder", active`;
+const rankColumns = () => sql`id, revision, name, criteria, use, sort_order as "sortOrder", active`;
 
-export const partTypeColumns = () =>
+const partTypeColumns = () =>
   sql`id, revision, species, name, whole_carcass as "wholeCarcass", sort_order as "sortOrder", active`;
 
 export const versionColumns = () => sql`id, effective_from as "effectiveFrom"`;
@@ -26,3 +27,16 @@ export const priceListJson = (day: Day, versionId?: string) =>
         select distinct on (use) use, percent from tax_rates
         where effective_from <= ${day} order by use, effective_from desc`)} as "taxRates"
     from (select ${versionId ? sql`${versionId}::uuid` : versionIdOn(day)} as id) chosen`);
+
+export const rankJson = (id: string) => jsonRow(sql`select ${rankColumns()} from ranks where id = ${id}`);
+
+export const partTypeJson = (id: string) => jsonRow(sql`select ${partTypeColumns()} from part_types where id = ${id}`);
+
+export const versionPageJson = (page: PageQuery) =>
+  jsonPage(page, {
+    select: sql`
+      ${versionColumns()}, created_at as "createdAt", staff_name(created_by) as "createdBy",
+      (select count(*) from unit_prices where version_id = v.id) as "priceCount"`,
+    from: sql`price_versions v`,
+    orderBy: [sql`saved_order`, sql`id`],
+  });

@@ -1,10 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { pricesApi } from "@game-meat/contract/prices";
 import { japanDay } from "@game-meat/domain/calendar";
-import { jsonRow } from "../../db/json";
-import { columns, sql } from "../../db/sql";
+import { jsonRow, load } from "../../db/json";
+import { patchRow } from "../../db/revisions";
+import { columns, found, sql } from "../../db/sql";
 import { implement } from "../../http/handlers";
-import { partTypeColumns, priceListJson, rankColumns, versionColumns } from "./queries";
+import { partTypeJson, priceListJson, rankJson, versionColumns, versionPageJson } from "./queries";
+import { answerProposal, taxRateJson, taxRatesJson } from "./tax-rates";
 
 const lastPlaceIn = (table: string) => sql`(select coalesce(max(sort_order) + 1, 0) from ${sql(table)})`;
 
@@ -15,7 +17,7 @@ export const priceRoutes = implement(pricesApi, {
     const id = randomUUID();
     return db.write(
       [sql`insert into ranks ${columns({ ...body, id, sortOrder: lastPlaceIn("ranks") })}`],
-      jsonRow(sql`select ${rankColumns()} from ranks where id = ${id}`),
+      rankJson(id),
     );
   },
 
@@ -23,7 +25,7 @@ export const priceRoutes = implement(pricesApi, {
     const id = randomUUID();
     return db.write(
       [sql`insert into part_types ${columns({ ...body, id, sortOrder: lastPlaceIn("part_types") })}`],
-      jsonRow(sql`select ${partTypeColumns()} from part_types where id = ${id}`),
+      partTypeJson(id),
     );
   },
 
@@ -39,4 +41,30 @@ export const priceRoutes = implement(pricesApi, {
       jsonRow(sql`select ${versionColumns()} from price_versions where id = ${id}`),
     );
   },
+
+  updateRank: ({ params: { id }, body, db }) =>
+    db.transaction(async (tx) => {
+      await patchRow(tx, "ranks", id, body);
+      return load(tx, rankJson(id));
+    }),
+
+  updatePartType: ({ params: { id }, body, db }) =>
+    db.transaction(async (tx) => {
+      await patchRow(tx, "part_types", id, body);
+      return load(tx, partTypeJson(id));
+    }),
+
+  versions: ({ query, db }) => db.read(versionPageJson(query)),
+
+  taxRates: ({ db }) => db.read(taxRatesJson()),
+
+  addTaxRate({ body, db }) {
+    const id = randomUUID();
+    return db.write([sql`insert into tax_rates ${columns({ ...body, id })}`], taxRateJson(id));
+  },
+
+  deleteTaxRate: ({ params, db }) =>
+    db.transaction(async (tx) => found(await tx`delete from tax_rates where id = ${params.id} returning id`)),
+
+  answerProposal: ({ body, db }) => db.transaction((tx) => answerProposal(tx, body.answer)),
 });

@@ -1,4 +1,29 @@
 import { queuesApi } from "@game-meat/contract/queues";
+import type { Status } from "@game-meat/domain/animals";
+import { japanDay } from "@game-meat/domain/calendar";
+import { jsonRow, jsonRows } from "../../db/json";
+import { type Fragment, sql } from "../../db/sql";
 import { implement } from "../../http/handlers";
+import { captureSummaryColumns } from "../captures/queries";
 
-export const queueRoutes = implement(queuesApi, {});
+const queueJson = (animals: Fragment, order: Fragment) =>
+  jsonRow(sql`
+    select (select count(*) from ${animals}),
+      ${jsonRows(sql`select ${captureSummaryColumns()} from ${animals} order by ${order} limit 10`)} as items`);
+
+const waitingAt = (status: Status) => queueJson(sql`captures c where c.status = ${status}`, sql`c.captured_at, c.id`);
+
+const receivedToday = () =>
+  queueJson(
+    sql`receptions today join captures c on c.id = today.capture_id where today.received_on = ${japanDay(Date.now())}`,
+    sql`today.received_at desc`,
+  );
+
+export const queueRoutes = implement(queuesApi, {
+  get: ({ db }) =>
+    db.read(
+      jsonRow(sql`
+        select ${receivedToday()} as "receivedToday", ${waitingAt("received")} as "awaitingGrading",
+          ${waitingAt("graded")} as "awaitingButchering"`),
+    ),
+});

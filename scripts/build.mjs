@@ -1,0 +1,6 @@
+import { buildServer, buildWebApp } from "./bundles.mjs";
+import { install } from "./steps.mjs";
+
+await install();
+await buildServer();
+await buildWebApp();

@@ -1,0 +1,56 @@
+import { copyFileSync, mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { basename } from "node:path";
+import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import { filesUnder, fromRoot, run, unlessFresh } from "./steps.mjs";
+
+const SHARED = [
+  "package.json",
+  "package-lock.json",
+  "scripts/bundles.mjs",
+  "packages/domain/src",
+  "packages/contract/src",
+];
+
+export const buildServer = () =>
+  unlessFresh("apps/server/dist/.built", [...SHARED, "apps/server/src"], async () => {
+    const { build } = await import("esbuild");
+    const entries = filesUnder(fromRoot("apps/server/src")).filter((file) => /([\\/]cli|\.worker)\.ts$/.test(file));
+    await build({
+      entryPoints: entries.map((file) => ({ in: file, out: basename(file, ".ts") })),
+      outdir: fromRoot("apps/server/dist"),
+      bundle: true,
+      platform: "node",
+      format: "esm",
+      target: "node20",
+      // Our own packages are bundled; the rest are installed beside the bundle.
+      external: Object.keys(JSON.parse(readFileSync(fromRoot("package.json"), "utf8")).dependencies),
+    });
+  });
+
+export const buildWebApp = () =>
+  unlessFresh(
+    "apps/app/dist/.built",
+    [...SHARED, "apps/app/src", "apps/app/public", "apps/app/index.ts", "apps/app/app.json"],
+    () => {
+      console.error("Building the web app…");
+      const dist = fromRoot("apps/app/dist");
+      run("npx", ["expo", "export", "--platform", "web"], {
+        cwd: fromRoot("apps/app"),
+        stdio: ["ignore", "ignore", 2],
+      });
+      rmSync(`${dist}/metadata.json`);
+
+      // The scanner would otherwise fetch its decoder from a CDN.
+      mkdirSync(`${dist}/vendor`);
+      copyFileSync(
+        fromRoot("node_modules/zxing-wasm/dist/reader/zxing_reader.wasm"),
+        `${dist}/vendor/zxing_reader.wasm`,
+      );
+
+      for (const file of filesUnder(dist).filter((name) => /\.(js|css|html|wasm)$/.test(name))) {
+        const content = readFileSync(file);
+        writeFileSync(`${file}.br`, brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }));
+        writeFileSync(`${file}.gz`, gzipSync(content));
+      }
+    },
+  );
