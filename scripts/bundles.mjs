@@ -30,8 +30,8 @@ export const buildServer = () =>
 export const buildWebApp = () =>
   unlessFresh(
     "apps/app/dist/.built",
-    [...SHARED, "apps/app/src", "apps/app/public", "apps/app/index.ts", "apps/app/app.json"],
-    () => {
+    [...SHARED, "apps/app/src", "apps/app/public", "apps/app/map-page", "apps/app/index.ts", "apps/app/app.config.js"],
+    async () => {
       console.error("Building the web app…");
       const dist = fromRoot("apps/app/dist");
       run("npx", ["expo", "export", "--platform", "web"], {
@@ -40,12 +40,33 @@ export const buildWebApp = () =>
       });
       rmSync(`${dist}/metadata.json`);
 
+      const { build } = await import("esbuild");
+      const mapPage = {
+        entryPoints: [fromRoot("apps/app/map-page/main.ts")],
+        outdir: `${dist}/map`,
+        loader: { ".png": "dataurl" },
+      };
+      await build({ ...mapPage, bundle: true, minify: true, target: "es2020" });
+
       // The scanner would otherwise fetch its decoder from a CDN.
       mkdirSync(`${dist}/vendor`);
       copyFileSync(
         fromRoot("node_modules/zxing-wasm/dist/reader/zxing_reader.wasm"),
         `${dist}/vendor/zxing_reader.wasm`,
       );
+
+      const { generateSW } = await import("workbox-build");
+      await generateSW({
+        globDirectory: dist,
+        globPatterns: ["**/*.{js,css,html,wasm,png,json}"],
+        swDest: `${dist}/sw.js`,
+        dontCacheBustURLsMatching: /[-.][0-9a-f]{32}\./,
+        navigateFallback: "/index.html",
+        navigateFallbackDenylist: [/^\/(api|p)\//],
+        clientsClaim: true,
+        inlineWorkboxRuntime: true,
+        sourcemap: false,
+      });
 
       for (const file of filesUnder(dist).filter((name) => /\.(js|css|html|wasm)$/.test(name))) {
         const content = readFileSync(file);

@@ -34,6 +34,8 @@ const suites = [
   { name: "unit", command: vitest("unit") },
   { name: "embedded", command: vitest("embedded"), needs: ["Poppler"] },
   { name: "postgres", command: vitest("postgres"), needs: ["Postgres", "Poppler"] },
+  { name: "phone", command: ["npx", "jest", "--forceExit"], cwd: "apps/app" },
+  { name: "phone-build", command: ["npm", "run", "-s", "build:phone"] },
   { name: "browser", command: ["npx", "playwright", "test"], needs: ["Chromium", "Poppler"] },
 ];
 

@@ -19,6 +19,8 @@ export async function startServer(variables = {}) {
     DATA_DIR: dataDir,
     DATABASE_URL: inject("databaseUrl"),
     PORT: `${await freePort()}`,
+    // Nothing listens here, so no test can reach the real provider.
+    TILE_URL: `http://127.0.0.1:${await freePort()}/{z}/{x}/{y}.png`,
     ...variables,
   });
   const services = await openServices(settings);

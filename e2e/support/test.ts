@@ -1,6 +1,6 @@
 import { test as base, expect } from "@playwright/test";
 import { createProcessor, PASSWORD } from "../../testing/processor";
-import { startProduct } from "./product";
+import { startProduct } from "../../testing/product";
 
 export { expect };
 
@@ -48,6 +48,7 @@ export const test = base.extend({
       const context = await using.newContext({
         ...PHONE,
         baseURL: product.url,
+        serviceWorkers: "block",
         locale: "en-US",
         timezoneId: "America/Los_Angeles",
         ...options,
@@ -63,3 +64,22 @@ export const test = base.extend({
     expect(crashes).toEqual([]);
   },
 });
+
+export const choose = (page, name) => page.getByRole("radio", { name, exact: true }).click();
+
+/** Presses a form's save button and confirms. */
+export async function save(page, name = "Save") {
+  await button(page, name).click();
+  await confirm(page);
+}
+
+/** Lets the next matching write reach the server, and loses its reply. */
+export const loseNextReply = (page, url, method = "POST") => {
+  let lost = false;
+  return page.route(url, async (route) => {
+    if (lost || route.request().method() !== method) return route.fallback();
+    lost = true;
+    await route.fetch();
+    await route.abort();
+  });
+};

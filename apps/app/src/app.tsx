@@ -4,17 +4,35 @@ import { Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { FreshData } from "./api/fresh-data";
 import { restoreSession, useSession } from "./api/session";
-import { restoreLanguage, useLanguage } from "./i18n/language";
+import { NoticeToasts } from "./features/notifications/notice-toasts";
+import { commonText } from "./i18n/common-text";
+import { currentLanguage, restoreLanguage, useLanguage } from "./i18n/language";
 import { Navigator } from "./navigation/navigator";
+import { installOffline } from "./platform/offline-install";
+import { restoreServerAddress } from "./platform/server-address";
 import { dismissQuestion, QuestionHost } from "./ui/ask";
-import { hideToast, ToastHost } from "./ui/toast";
+import { hideToast, ToastHost, toast } from "./ui/toast";
+
+function offerUpdate(update: () => void) {
+  const t = commonText[currentLanguage()];
+  toast({ text: t.updateReady, action: { label: t.update, onPress: update } });
+}
 
 export function App() {
   const [restored, setRestored] = useState(false);
   const language = useLanguage();
-  const userId = useSession().user?.id;
+  const { user } = useSession();
+  const userId = user?.id;
 
-  useEffect(() => void Promise.all([restoreLanguage(), restoreSession()]).finally(() => setRestored(true)), []);
+  useEffect(
+    () =>
+      void Promise.all([restoreLanguage(), restoreServerAddress().then(restoreSession)]).finally(() =>
+        setRestored(true),
+      ),
+    [],
+  );
+
+  useEffect(() => installOffline(offerUpdate), []);
 
   // Screen readers choose their voice by it, and browsers the Japanese forms of characters.
   useEffect(() => {
@@ -33,7 +51,10 @@ export function App() {
   return (
     <SafeAreaProvider>
       <StatusBar style="auto" />
-      <FreshData>{restored && <Navigator />}</FreshData>
+      <FreshData>
+        {restored && <Navigator />}
+        {user?.role === "hunter" && <NoticeToasts key={user.id} />}
+      </FreshData>
       <QuestionHost />
       <ToastHost />
     </SafeAreaProvider>

@@ -18,6 +18,7 @@ create table captures (
   status text not null default 'registered',
   recorded_by uuid not null default actor_id(),
   constraint captures_species_named check (species <> 'other' or species_other is not null),
+  constraint captures_place_given check (place_name ~ '[^[:space:]　]' or lat is not null),
   constraint captures_position_whole check ((lat is null) = (lng is null)),
   constraint captures_hunter foreign key (org_id, hunter_id) references users (org_id, hunter_id),
   -- Later stages repeat org_id and hunter_id, so that their policies need no join. This key keeps the copies true.

@@ -10,7 +10,7 @@ import { commonRefusals } from "./core/common-refusals";
 import type { RefusalMaker } from "./core/refusal";
 import { documentRefusals, documentsApi } from "./documents";
 import { exportRefusals, exportsApi } from "./exports";
-import { historyApi, historyRefusals } from "./history";
+import { historyApi } from "./history";
 import { importRefusals, importsApi } from "./imports";
 import { lotRefusals, lotsApi } from "./lots";
 import { mapApi } from "./map";
@@ -67,7 +67,6 @@ export const allRefusals = [
   captureRefusals,
   documentRefusals,
   exportRefusals,
-  historyRefusals,
   importRefusals,
   lotRefusals,
   monitoringRefusals,

@@ -32,7 +32,8 @@ const captureFields = object({
   species: oneOf(SPECIES),
   "speciesOther?": nullable(filledText(50)),
   capturedAt: pastInstant,
-  placeName: filledText(200),
+  /** May be empty where there is a position. */
+  placeName: text(200),
   "lat?": "-90 <= number <= 90 | null",
   "lng?": "-180 <= number <= 180 | null",
   method: oneOf(METHODS),
@@ -184,6 +185,13 @@ export const captureRefusals = refusals({
     constraints: ["captures_species_named"],
     en: "Name the animal",
     ja: "動物の種類を入力してください",
+  },
+  place_missing: {
+    status: 422,
+    field: "placeName",
+    constraints: ["captures_place_given"],
+    en: "Name the place, or give its position",
+    ja: "場所の名前を入力するか、位置を指定してください",
   },
   half_a_position: {
     status: 422,

@@ -64,3 +64,22 @@ export const kgText = (grams: Grams) =>
 export const formatKg = (grams: Grams) => `${kgText(grams).replace(/\B(?=(\d{3})+\.)/g, ",")} kg`;
 
 export const formatYen = (yen: Yen) => `${yen < 0 ? "−" : ""}¥${groupDigits(Math.abs(yen))}`;
+
+/** The grams of a field that may be half typed, for a live preview. */
+export function gramsSoFar(text: string | undefined, limits?: WeightLimits): Grams | undefined {
+  const parsed = parseWeight(text ?? "", limits);
+  return parsed.problem ? undefined : parsed.value;
+}
+
+/** A typed weight as the confirmation shows it. */
+export function weightOrNothing(text: string | undefined) {
+  const grams = gramsSoFar(text, { allowZero: true, max: Number.MAX_SAFE_INTEGER });
+  return grams === undefined ? "" : formatKg(grams);
+}
+
+export function parsePercent(text: string): Parsed<number> {
+  const typed = fromIme(text).replace(/\s*%$/, "");
+  return /^\d{1,3}$/.test(typed)
+    ? { value: Number(typed) }
+    : refuse("Enter a whole percentage, like 8", "整数のパーセントで入力してください（例：8）");
+}

@@ -50,12 +50,13 @@ export async function send<R extends Route>(
   route: R,
   input: InputOf<R>,
   headers: Record<string, string> = {},
+  server = serverAddress(),
 ): Promise<Answer<R>> {
   const { body } = input as { body?: unknown };
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), route.upload || route.download ? FILE_TIMEOUT_MS : TIMEOUT_MS);
   try {
-    const response = await fetch(serverAddress() + urlOf(route, input), {
+    const response = await fetch(server + urlOf(route, input), {
       method: route.method,
       signal: timeout.signal,
       body: route.upload ? (body as BodyInit) : JSON.stringify(body),

@@ -21,6 +21,8 @@ export interface Pages<Item> extends Read<Item[]> {
   loadingMore: boolean;
 }
 
+type ReadOptions = Pick<SWRConfiguration, "keepPreviousData">;
+
 /** Keys carry the user, so a late reply to one person can never show to the next. */
 function useCacheKey(route: Route, input: object | null) {
   const { user } = useSession();
@@ -31,11 +33,7 @@ function useCacheKey(route: Route, input: object | null) {
 const stillTrue = <T>(data: T, error: ApiError | undefined) => (error && !error.passing ? undefined : data);
 
 /** Reads a route and keeps it fresh. A null input waits. */
-export function useRead<R extends Route>(
-  route: R,
-  input: InputOf<R> | null,
-  options?: Pick<SWRConfiguration, "keepPreviousData">,
-): Read<ReplyOf<R>> {
+export function useRead<R extends Route>(route: R, input: InputOf<R> | null, options?: ReadOptions): Read<ReplyOf<R>> {
   const key = useCacheKey(route, input);
   const { data, error, mutate } = useSWR(key, () => call(route, input as InputOf<R>) as Promise<unknown>, {
     ...options,
@@ -49,7 +47,7 @@ export function useRead<R extends Route>(
 type ItemOf<R extends Route> = ReplyOf<R> extends Page<infer Item> ? Item : never;
 
 /** Reads a paged list, a page further on each `loadMore`. */
-export function usePages<R extends Route>(route: R, input: InputOf<R> | null): Pages<ItemOf<R>> {
+export function usePages<R extends Route>(route: R, input: InputOf<R> | null, options?: ReadOptions): Pages<ItemOf<R>> {
   const key = useCacheKey(route, input);
   const fetchPage = async ([, cursor]: [string, string | undefined]) => {
     const { params, query } = input as { params?: object; query?: object };
@@ -61,6 +59,7 @@ export function usePages<R extends Route>(route: R, input: InputOf<R> | null): P
       key === null || previous?.nextCursor === null ? null : [key, previous?.nextCursor],
     fetchPage,
     {
+      ...options,
       revalidateOnMount: true,
       fallbackData: useMemo(() => keptRead<Page<ItemOf<R>>[]>(key && `pages ${key}`), [key]),
       onSuccess: (pages) => keepRead(`pages ${key}`, pages.slice(0, 2)),

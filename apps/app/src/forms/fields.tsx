@@ -9,31 +9,37 @@ import { type FieldProps, useField } from "./use-field";
 type TextFieldProps<Values extends FieldValues> = FieldProps<Values> &
   Omit<TextBoxProps, "value" | "onChangeText" | "label">;
 
+/** What makes a `TextBox` a field of a form, for fields with a layout of their own. */
+export function useTextInput<Values extends FieldValues>(
+  field: Pick<FieldProps<Values>, "form" | "name">,
+  multiline = false,
+) {
+  const { value, error, attach, change, goOn } = useField(field, true);
+  const enter = { onSubmitEditing: goOn, enterKeyHint: "next", submitBehavior: "submit", blurOnSubmit: false } as const;
+  return {
+    error,
+    input: {
+      ref: attach,
+      value: value ?? "",
+      onChangeText: change,
+      invalid: error !== undefined,
+      ...(!multiline && enter),
+    },
+  };
+}
+
 export function TextField<Values extends FieldValues>({
   form,
   name,
   label,
   hint,
   optional,
-  ...input
+  ...box
 }: TextFieldProps<Values>) {
-  const { value, error, attach, change, goOn } = useField({ form, name }, true);
+  const { error, input } = useTextInput({ form, name }, box.multiline);
   return (
     <Labelled label={label} hint={hint} optional={optional} error={error}>
-      <TextBox
-        ref={attach}
-        label={label}
-        value={value ?? ""}
-        onChangeText={change}
-        invalid={error !== undefined}
-        {...(!input.multiline && {
-          onSubmitEditing: goOn,
-          enterKeyHint: "next",
-          submitBehavior: "submit",
-          blurOnSubmit: false,
-        })}
-        {...input}
-      />
+      <TextBox label={label} {...input} {...box} />
     </Labelled>
   );
 }

@@ -1,7 +1,8 @@
 import type { FieldValues } from "react-hook-form";
 import { commonText } from "../i18n/common-text";
 import { useText } from "../i18n/language";
-import { Button } from "../ui/button";
+import { Button, type ButtonProps } from "../ui/button";
+import { Row } from "../ui/layout";
 import { Notice } from "../ui/notice";
 import { Screen, type ScreenProps } from "../ui/screen";
 import { formText } from "./text";
@@ -10,6 +11,8 @@ import type { RecordForm } from "./use-record-form";
 interface OfForm<Values extends FieldValues> {
   form: RecordForm<Values>;
   saveLabel?: string;
+  /** A second way to save, beside the main one. */
+  alternative?: ButtonProps | false;
 }
 
 export function DraftNotice<Values extends FieldValues>({ form }: OfForm<Values>) {
@@ -20,12 +23,15 @@ export function DraftNotice<Values extends FieldValues>({ form }: OfForm<Values>
 }
 
 /** The save button, under whatever refusal belongs to no field. */
-export function SaveButton<Values extends FieldValues>({ form, saveLabel }: OfForm<Values>) {
+export function SaveButton<Values extends FieldValues>({ form, saveLabel, alternative }: OfForm<Values>) {
   const t = useText(commonText);
   return (
     <>
       {form.problem ? <Notice tone="danger" text={form.problem} /> : null}
-      <Button label={saveLabel ?? t.save} onPress={() => void form.submit()} busy={form.saving} needsNetwork />
+      <Row wrap gap="sm" style={{ alignItems: "stretch" }}>
+        {alternative && <Button kind="outlined" needsNetwork {...alternative} />}
+        <Button grow label={saveLabel ?? t.save} onPress={() => void form.submit()} busy={form.saving} needsNetwork />
+      </Row>
     </>
   );
 }
@@ -34,6 +40,7 @@ export function SaveButton<Values extends FieldValues>({ form, saveLabel }: OfFo
 export function FormScreen<Values extends FieldValues>({
   form,
   saveLabel,
+  alternative,
   footer,
   children,
   ...screen
@@ -44,7 +51,7 @@ export function FormScreen<Values extends FieldValues>({
       footer={
         <>
           {footer}
-          <SaveButton form={form} saveLabel={saveLabel} />
+          <SaveButton form={form} saveLabel={saveLabel} alternative={alternative} />
         </>
       }
     >

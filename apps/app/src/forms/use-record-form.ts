@@ -57,6 +57,8 @@ export interface RecordForm<Values extends FieldValues> {
   setValue: UseFormSetValue<Values>;
   clearError(name: Path<Values>): void;
   submit(): Promise<void>;
+  /** Keeps the draft even if nothing was changed. */
+  keepDraft(): Promise<unknown>;
   saving: boolean;
   /** A refusal that belongs to no field on screen. */
   problem: string | undefined;
@@ -197,6 +199,7 @@ export function useRecordForm<Values extends FieldValues, R extends Route>(
     clearError,
     values: drafted.values,
     submit,
+    keepDraft: drafted.beginSending,
     saving,
     problem,
     fields,

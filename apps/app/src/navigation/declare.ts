@@ -34,7 +34,7 @@ export interface ScreenDeclaration<Path extends string = string, Query extends s
   roles: Route["roles"];
   title: Wording;
   /** The component is the module's default export, fetched when first opened. */
-  load(): Promise<{ default: (props: never) => void }>;
+  load(): Promise<{ default: unknown }>;
   menu?: MenuEntry;
 }
 

@@ -15,7 +15,6 @@ import { organizationScreens } from "../features/organization/screens";
 import { paymentScreens } from "../features/payments/screens";
 import { priceScreens } from "../features/prices/screens";
 import { purchaseScreens } from "../features/purchases/screens";
-import { queueScreens } from "../features/queues/screens";
 import { receptionScreens } from "../features/receptions/screens";
 import { shipmentScreens } from "../features/shipments/screens";
 import { traceScreens } from "../features/trace/screens";
@@ -40,7 +39,6 @@ export const screens = {
   ...paymentScreens,
   ...priceScreens,
   ...purchaseScreens,
-  ...queueScreens,
   ...receptionScreens,
   ...shipmentScreens,
   ...traceScreens,

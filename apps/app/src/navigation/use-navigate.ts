@@ -31,7 +31,7 @@ export function useNavigate() {
         navigation.dispatch(StackActions.popTo(name, params)),
       back: () => (navigation.canGoBack() ? navigation.goBack() : goHome()),
       /** Changes this screen's own query, such as a filter. */
-      setParams: (params: Record<string, string | undefined>) => navigation.dispatch(CommonActions.setParams(params)),
+      setParams: (params: object) => navigation.dispatch(CommonActions.setParams(params)),
     }),
     [navigation],
   );

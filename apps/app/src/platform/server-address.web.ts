@@ -1,1 +1,5 @@
 export const serverAddress = () => location.origin;
+
+export const restoreServerAddress = async () => {};
+
+export const serverChoice = null;

@@ -49,6 +49,8 @@ export function ask(question: Question) {
   return new Promise<boolean>((settle) => asked.set({ id: count++, question, settle }));
 }
 
+export const useAsking = () => asked.use() !== undefined;
+
 export const dismissQuestion = () => asked.set(undefined);
 
 function SummaryLine({ label, value, was, note, total }: SummaryRow) {

@@ -9,12 +9,13 @@ interface DialogProps {
   title: string;
   /** Escape, and Android's back button. */
   onClose(): void;
+  visible?: boolean;
   actions: ReactNode;
   children?: ReactNode;
 }
 
 /** Open while it is rendered. On a phone it sits at the bottom, under the thumb. */
-export function Dialog({ title, onClose, actions, children }: DialogProps) {
+export function Dialog({ title, onClose, visible, actions, children }: DialogProps) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const frame = {
@@ -23,7 +24,7 @@ export function Dialog({ title, onClose, actions, children }: DialogProps) {
     paddingBottom: bottom,
   } as const;
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal visible={visible ?? true} transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.frame, frame]}>
           <View style={styles.sheet}>

@@ -23,7 +23,7 @@ test("bad input is explained field by field, in the caller's language", async ({
   const body = {
     species: "deer",
     capturedAt: "2999-01-01T00:00:00Z",
-    placeName: " ",
+    placeName: "谷".repeat(201),
     estimatedGrams: 500_001,
     notes: "\u0000",
   };
@@ -32,7 +32,7 @@ test("bad input is explained field by field, in the caller's language", async ({
       status: 400,
       fields: {
         capturedAt: "未来の日時は指定できません",
-        placeName: "入力してください",
+        placeName: "200文字以内にしてください",
         method: "入力してください",
         estimatedGrams: "500000 以下にしてください",
         notes: "保存できない文字が含まれています",

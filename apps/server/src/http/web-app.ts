@@ -19,7 +19,8 @@ const contentSecurityPolicy = {
     "object-src": ["'none'"],
     "base-uri": ["'none'"],
     "form-action": ["'self'"],
-    "frame-ancestors": ["'none'"],
+    // The map is a page of ours in a frame.
+    "frame-ancestors": ["'self'"],
   },
 };
 

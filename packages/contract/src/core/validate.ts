@@ -14,6 +14,7 @@ export function compile(definition: unknown) {
 function explain(issue: ArkError): Wording {
   const own = issue.meta?.problem;
   if (own) return own;
+  if (issue.data === "") return REQUIRED;
   const en = issue.message.replace(/^m/, "M");
   switch (issue.code) {
     case "required":

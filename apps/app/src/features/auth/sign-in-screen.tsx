@@ -1,23 +1,26 @@
 import { authApi } from "@game-meat/contract/auth";
+import type { ReactNode } from "react";
 import { startSession, useSession } from "../../api/session";
 import { TextField } from "../../forms/fields";
 import { SaveButton } from "../../forms/form-screen";
 import { useRecordForm } from "../../forms/use-record-form";
-import { commonText } from "../../i18n/common-text";
 import { defineText, useText } from "../../i18n/language";
-import { LanguageChips } from "../../i18n/language-chips";
+import { goTo } from "../../navigation/use-navigate";
 import { refreshToken } from "../../platform/refresh-token";
+import { Button } from "../../ui/button";
+import { Stack } from "../../ui/layout";
 import { Notice } from "../../ui/notice";
-import { Screen } from "../../ui/screen";
+import { FrontDoor } from "./front-door";
+import { ServerGate } from "./server-gate";
+import { authText } from "./text";
 
 const text = defineText({
-  en: { login: "Login ID or e-mail", password: "Password", signIn: "Sign in" },
-  ja: { login: "ログインIDまたはメールアドレス", password: "パスワード", signIn: "ログイン" },
+  en: { login: "Login ID or e-mail", signIn: "Sign in", invited: "I have an invite code" },
+  ja: { login: "ログインIDまたはメールアドレス", signIn: "ログイン", invited: "招待コードをお持ちの方" },
 });
 
-/** Also stands in for any screen opened while signed out, which then shows at its own URL. */
-export default function SignInScreen() {
-  const t = useText(text);
+function SignInForm({ changeServer }: { changeServer: ReactNode }) {
+  const t = { ...useText(authText), ...useText(text) };
   const { endedBecause } = useSession();
   const form = useRecordForm({
     route: authApi.signIn,
@@ -29,12 +32,20 @@ export default function SignInScreen() {
     onSaved: startSession,
   });
   return (
-    <Screen title={useText(commonText).appName}>
-      {endedBecause ? <Notice tone="warning" text={endedBecause} /> : null}
+    <FrontDoor title={t.signIn}>
+      {endedBecause && !form.problem ? <Notice tone="warning" text={endedBecause} /> : null}
       <TextField form={form} name="login" label={t.login} autoComplete="username" inputMode="email" />
       <TextField form={form} name="password" label={t.password} autoComplete="current-password" secureTextEntry />
       <SaveButton form={form} saveLabel={t.signIn} />
-      <LanguageChips />
-    </Screen>
+      <Stack gap="none">
+        <Button kind="quiet" label={t.invited} onPress={() => goTo("InviteCode")} />
+        {changeServer}
+      </Stack>
+    </FrontDoor>
   );
+}
+
+/** Also stands in for any screen opened while signed out, which then shows at its own URL. */
+export default function SignInScreen() {
+  return <ServerGate>{(changeServer) => <SignInForm changeServer={changeServer} />}</ServerGate>;
 }

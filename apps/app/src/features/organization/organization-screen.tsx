@@ -1,8 +1,8 @@
 import { type Organization, organizationApi } from "@game-meat/contract/organization";
-import { parseRegistrationNumber, passesCheckDigit } from "@game-meat/domain/registration";
 import { useRead } from "../../api/reads";
 import { ChoiceField, TextField } from "../../forms/fields";
 import { FormScreen } from "../../forms/form-screen";
+import { failsCheckDigit, registrationText, takeRegistrationNumber } from "../../forms/registration";
 import { useRecordForm } from "../../forms/use-record-form";
 import { defineText, useText } from "../../i18n/language";
 import { LANGUAGE_CHOICES } from "../../i18n/language-chips";
@@ -13,9 +13,7 @@ const text = defineText({
     name: "Name",
     address: "Address",
     phone: "Phone",
-    invoiceRegNo: "Registration number",
     invoiceRegNoHint: "T and 13 digits. Invoices cannot be issued without it.",
-    checkDigit: "This number's check digit does not match. If you are a corporation, check it for a slip.",
     language: "Language of documents",
     confirm: "Save these details?",
   },
@@ -23,16 +21,14 @@ const text = defineText({
     name: "施設名",
     address: "所在地",
     phone: "電話番号",
-    invoiceRegNo: "登録番号",
     invoiceRegNoHint: "T と13桁の数字。未登録の間はインボイスを発行できません。",
-    checkDigit: "検査数字が一致しません。法人の場合は、入力の誤りがないか確認してください。",
     language: "書類の言語",
     confirm: "この内容で保存しますか？",
   },
 });
 
 function OrganizationForm({ organization: { id, invoiceRegNo, ...details } }: { organization: Organization }) {
-  const t = useText(text);
+  const t = { ...useText(registrationText), ...useText(text) };
   const form = useRecordForm({
     route: organizationApi.update,
     draft: `organization ${id}`,
@@ -40,9 +36,7 @@ function OrganizationForm({ organization: { id, invoiceRegNo, ...details } }: { 
     request: (values, take) => ({
       body: {
         ...values,
-        invoiceRegNo: values.invoiceRegNo.trim()
-          ? take("invoiceRegNo", parseRegistrationNumber(values.invoiceRegNo))
-          : null,
+        invoiceRegNo: takeRegistrationNumber(values.invoiceRegNo, take),
       },
     }),
     confirm: {
@@ -55,7 +49,7 @@ function OrganizationForm({ organization: { id, invoiceRegNo, ...details } }: { 
         { label: t.language, value: LANGUAGE_CHOICES.find(({ value }) => value === values.language)?.label ?? "" },
       ],
       review: (_, { body }) => ({
-        warnings: [!!body?.invoiceRegNo && !passesCheckDigit(body.invoiceRegNo) && t.checkDigit],
+        warnings: [failsCheckDigit(body?.invoiceRegNo) && t.checkDigit],
       }),
     },
   });

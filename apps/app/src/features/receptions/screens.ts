@@ -1,1 +1,21 @@
-export const receptionScreens = {};
+import { receptionsApi } from "@game-meat/contract/receptions";
+import ScanLine from "lucide-react-native/icons/scan-line";
+import { screen } from "../../navigation/declare";
+
+const { roles } = receptionsApi.create;
+
+export const receptionScreens = {
+  Scan: screen({
+    path: "scan",
+    roles,
+    title: { en: "Scan", ja: "スキャン" },
+    load: () => import("./scan-screen"),
+    menu: { icon: ScanLine, section: "work", order: 5 },
+  }),
+  Reception: screen({
+    path: "captures/:id/reception",
+    roles,
+    title: { en: "Reception", ja: "受入" },
+    load: () => import("./reception-screen"),
+  }),
+};

@@ -5,17 +5,18 @@ import { createServer } from "node:http";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { promisify } from "node:util";
-import sharp from "sharp";
-import { freePort, waitFor } from "../../testing/wait";
+import { freePort, waitFor } from "./wait";
 
-const CLI = "apps/server/dist/cli.js";
+// npm names the workspace's root in whichever of its folders a suite runs.
+const CLI = join(process.env.npm_config_local_prefix ?? ".", "apps/server/dist/cli.js");
+const ONE_PIXEL = Buffer.from(
+  "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAADElEQVR4nGO4/+IGAAVJAqC6w3qyAAAAAElFTkSuQmCC",
+  "base64",
+);
 
 /** Stands in for the provider of map tiles. */
 async function serveTiles() {
-  const tile = await sharp({ create: { width: 256, height: 256, channels: 3, background: "#dfe8d8" } })
-    .png()
-    .toBuffer();
-  const server = createServer((_, response) => response.setHeader("content-type", "image/png").end(tile)).listen(
+  const server = createServer((_, response) => response.setHeader("content-type", "image/png").end(ONE_PIXEL)).listen(
     0,
     "127.0.0.1",
   );

@@ -1,0 +1,103 @@
+import { capturesApi } from "@game-meat/contract/captures";
+import { usersApi } from "@game-meat/contract/users";
+import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { createProcessor, PASSWORD, unique } from "../../../testing/processor";
+import { startProduct } from "../../../testing/product";
+import { signOut } from "../src/api/session";
+import { App } from "../src/app";
+import { serverChoice } from "../src/platform/server-address";
+
+configure({ asyncUtilTimeout: 60_000 });
+// Replies and timers of the real network land between the test's steps.
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
+let product;
+let p;
+
+beforeAll(async () => {
+  product = await startProduct();
+  p = await createProcessor(product);
+});
+afterEach(async () => {
+  await act(signOut);
+  await serverChoice.set("");
+  device.launchUrl = null;
+});
+afterAll(() => product.stop());
+
+const press = async (name, role = "button") => fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+async function save(name = "Save") {
+  await press(name);
+  await press("Confirm");
+}
+
+async function signIn({ loginId }) {
+  render(<App />);
+  await type("Server address", `${product.url}/`);
+  await press("Connect");
+  await type("Login ID or e-mail", loginId);
+  await type("Password", PASSWORD);
+  await press("Sign in");
+}
+
+test("a hunter starts cold from an invite, records a deer, and sees its price arrive", async () => {
+  const { invite } = await p.admin.call(usersApi.create, {
+    body: { role: "hunter", displayName: "見本 三郎", loginId: unique("saburo") },
+  });
+  device.launchUrl = `gamemeat://invite/${invite.code}?server=${encodeURIComponent(product.url)}`;
+  render(<App />);
+  await press("Connect");
+  await type("New password", PASSWORD);
+  await press("Start");
+  await screen.findByText("No captures yet");
+  expect([...device.keychain.keys()]).toEqual(["refresh-token"]);
+
+  await press("New capture");
+  await press("Deer", "radio");
+  await press("Trap", "radio");
+  await press("Use GPS");
+  await screen.findByText("35.65858, 139.74543");
+  await save();
+  await screen.findByText("Tap to enlarge");
+  // Without a Google key, Android shows the web map.
+  expect(screen.getByLabelText("Map").type).toBe(Platform.select({ ios: "NativeMap", android: "WebView" }));
+
+  const [capture] = (await p.staff.call(capturesApi.list)).items;
+  await p.grade(await p.receive(capture, { receivedAt: new Date().toISOString() }));
+  await screen.findByText("¥14,580");
+});
+
+test("staff scan, receive and grade", async () => {
+  const { id, code } = await p.registered();
+  await signIn(p.staff);
+  await press("Scan");
+  await screen.findByLabelText("Code");
+  await waitFor(() => expect(device.camera).not.toBeNull());
+  act(() => {
+    device.camera(code);
+    device.camera(code);
+  });
+  await type("Carcass weight", "40");
+  await save("Receive and grade");
+  await press("Prime", "radio");
+  await type("Loin", "2.5");
+  await type("Thigh", "4");
+  await save();
+  await screen.findByText("Carcass 40.0 kg");
+  expect((await p.staff.call(capturesApi.get, { params: { id } })).purchase.totalYen).toBe(14_580);
+});
+
+test("an admin adds a hunter and shares the invite", async () => {
+  await signIn(p.admin);
+  await press("More", "link");
+  await press("Hunters");
+  await press("Add a hunter");
+  await type("Name", "見本 四郎");
+  await type("Login ID", unique("shiro"));
+  await save("Save and invite");
+  await press("Share");
+  expect(device.shared).toEqual([expect.stringContaining(`${product.url}/invite/`)]);
+});

@@ -1,0 +1,48 @@
+import { speciesName } from "@game-meat/domain/animals";
+import { useUser } from "../../api/session";
+import { useLanguage } from "../../i18n/language";
+import type { Params } from "../../navigation/screens";
+import { Screen } from "../../ui/screen";
+import { Pending } from "../../ui/states";
+import { StatusBadge } from "../../ui/status-badge";
+import { NextStepBar } from "../receptions/next-step";
+import { StageActions } from "../receptions/stage-actions";
+import { CaptureFacts } from "./capture-facts";
+import { CaptureQr } from "./capture-qr";
+import { HunterActions } from "./hunter-actions";
+import { PriceBreakdown } from "./price-breakdown";
+import { Timeline } from "./timeline";
+import { useCapture, useUndelivered } from "./use-capture";
+
+export default function CaptureScreen({ id }: Params<"Capture">) {
+  const language = useLanguage();
+  const isHunter = useUser().role === "hunter";
+  const read = useCapture(id);
+  const listed = useUndelivered(isHunter && read.error?.passing === true).data?.items.find((each) => each.id === id);
+  const capture = read.data;
+
+  if (!capture)
+    return (
+      <Screen>
+        {listed && <CaptureQr code={listed.code} />}
+        <Pending read={read} />
+      </Screen>
+    );
+
+  // The code is what matters until the animal is delivered, and the price after.
+  const codeFirst = isHunter && !capture.reception;
+  return (
+    <Screen
+      title={speciesName(capture, language)}
+      actions={<StatusBadge status={capture.status} />}
+      footer={isHunter ? null : <NextStepBar capture={capture} />}
+    >
+      {codeFirst && <CaptureQr code={capture.code} size={240} />}
+      {capture.purchase && <PriceBreakdown purchase={capture.purchase} />}
+      <Timeline capture={capture} />
+      <CaptureFacts capture={capture} />
+      {!codeFirst && <CaptureQr code={capture.code} size={140} />}
+      {isHunter ? <HunterActions capture={capture} /> : <StageActions capture={capture} />}
+    </Screen>
+  );
+}

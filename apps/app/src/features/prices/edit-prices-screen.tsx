@@ -1,0 +1,131 @@
+import { type PriceList, pricesApi } from "@game-meat/contract/prices";
+import { SPECIES, SPECIES_NAMES, type Species } from "@game-meat/domain/animals";
+import { formatDay, japanDay } from "@game-meat/domain/calendar";
+import { MAX_YEN_PER_KG } from "@game-meat/domain/price";
+import { formatYen, groupDigits, parseYen } from "@game-meat/domain/units";
+import { useState } from "react";
+import { useRead } from "../../api/reads";
+import { DateField } from "../../forms/fields";
+import { FormScreen } from "../../forms/form-screen";
+import { useRecordForm } from "../../forms/use-record-form";
+import { defineText, useLanguage, useText } from "../../i18n/language";
+import { useNavigate } from "../../navigation/use-navigate";
+import { Chips, choicesOf } from "../../ui/chips";
+import { Labelled } from "../../ui/labelled";
+import { LoadedScreen } from "../../ui/screen";
+import { useWide } from "../../ui/theme";
+import { cellKey, gridOf, pricesByCell } from "./grid";
+import { type GridValues, PriceGrid } from "./price-grid";
+import { priceText } from "./text";
+
+const text = defineText({
+  en: {
+    confirm: "Save these prices as a new version?",
+    dateHint: "Animals received from this day on. Those already graded keep their price.",
+    gridHint: "Leave a cell empty for what you do not buy.",
+    pasteHint: "A block copied from Excel pastes in from the chosen cell.",
+    backDated: "The date is in the past. Animals already graded keep their price unless they are re-priced.",
+  },
+  ja: {
+    confirm: "この単価を新しい版として保存しますか？",
+    dateHint: "この日以降の受入に適用します。格付け済みの金額は変わりません。",
+    gridHint: "買い取らないものは空欄にします。",
+    pasteHint: "Excel でコピーした範囲は、選んだセルから貼り付けられます。",
+    backDated: "過去の日付です。格付け済みの個体は、単価を再適用しない限り変わりません。",
+  },
+});
+
+const readPrice = (typed: string) => parseYen(typed, { max: MAX_YEN_PER_KG });
+
+function PricesForm({ list }: { list: PriceList }) {
+  const t = { ...useText(priceText), ...useText(text) };
+  const language = useLanguage();
+  const wide = useWide();
+  const { back } = useNavigate();
+  const [species, setSpecies] = useState<Species>("deer");
+  const [rankId, setRankId] = useState<string>();
+  const today = japanDay(Date.now());
+  const current = pricesByCell(list);
+
+  const cells = SPECIES.flatMap((each) => {
+    const { ranks, parts } = gridOf(list, each);
+    const nameIn = (tongue: typeof language) => SPECIES_NAMES[each][tongue];
+    return ranks.flatMap((rank) =>
+      parts.map((part) => ({
+        key: cellKey(rank.id, part.id),
+        rank,
+        part,
+        nameIn: (tongue: typeof language) => `${nameIn(tongue)} ${rank.name} ${part.name}`,
+      })),
+    );
+  });
+
+  const form = useRecordForm({
+    route: pricesApi.createVersion,
+    draft: "prices",
+    initial: {
+      revision: list.version?.id ?? "",
+      effectiveFrom: today,
+      cells: Object.fromEntries([...current].map(([key, yen]) => [key, groupDigits(yen)])),
+    } as GridValues,
+    request: (values, take) => ({
+      body: {
+        effectiveFrom: values.effectiveFrom,
+        prices: cells
+          .filter(({ key }) => values.cells[key]?.trim())
+          .map(({ key, rank, part, nameIn }) => {
+            const price = readPrice(values.cells[key] ?? "");
+            // The cell may be in another species' grid, out of sight, so the message names it.
+            const named = price.problem && {
+              problem: { en: `${nameIn("en")}: ${price.problem.en}`, ja: `${nameIn("ja")}：${price.problem.ja}` },
+            };
+            return { rankId: rank.id, partTypeId: part.id, yenPerKg: take(`cells.${key}`, named ?? price) };
+          }),
+      },
+    }),
+    confirm: {
+      title: t.confirm,
+      summary: () => [],
+      review(_, { body }) {
+        const saved = pricesByCell(body);
+        const shown = (yen: number | undefined) => (yen === undefined ? "—" : formatYen(yen));
+        const changes = cells
+          .filter(({ key }) => saved.get(key) !== current.get(key))
+          .map(({ key, nameIn }) => ({
+            label: nameIn(language),
+            was: shown(current.get(key)),
+            value: shown(saved.get(key)),
+          }));
+        return {
+          rows: [{ label: t.effectiveFrom, value: formatDay(body.effectiveFrom, language) }, ...changes],
+          warnings: [body.effectiveFrom < today && list.version !== null && t.backDated],
+        };
+      },
+    },
+    onSaved: back,
+  });
+
+  const { ranks, parts } = gridOf(list, species);
+  const rank = ranks.find(({ id }) => id === rankId) ?? ranks[0];
+  return (
+    <FormScreen form={form}>
+      <DateField form={form} name="effectiveFrom" label={t.effectiveFrom} hint={t.dateHint} />
+      <Chips label={t.species} choices={choicesOf(SPECIES_NAMES, language)} value={species} onChange={setSpecies} />
+      {!wide && (
+        <Chips
+          label={t.rank}
+          choices={ranks.map(({ id, name }) => ({ value: id, label: name }))}
+          value={rank?.id}
+          onChange={setRankId}
+        />
+      )}
+      <Labelled label={t.perKg} hint={wide ? `${t.gridHint} ${t.pasteHint}` : t.gridHint}>
+        <PriceGrid form={form} parts={parts} ranks={wide ? ranks : ranks.filter((each) => each === rank)} />
+      </Labelled>
+    </FormScreen>
+  );
+}
+
+export default function EditPricesScreen() {
+  return <LoadedScreen read={useRead(pricesApi.list, {})}>{(list) => <PricesForm list={list} />}</LoadedScreen>;
+}

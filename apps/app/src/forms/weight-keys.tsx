@@ -1,0 +1,108 @@
+import Delete from "lucide-react-native/icons/delete";
+import Grid from "lucide-react-native/icons/grid-3x3";
+import Keyboard from "lucide-react-native/icons/keyboard";
+import { useState } from "react";
+import { type FieldValues, get, type Path } from "react-hook-form";
+import { defineText, useText } from "../i18n/language";
+import { preference } from "../preferences";
+import { Button } from "../ui/button";
+import { Row, Stack } from "../ui/layout";
+import { Text } from "../ui/text";
+import { RADIUS, themedStyles, useColors } from "../ui/theme";
+import { Touchable } from "../ui/touchable";
+import type { RecordForm } from "./use-record-form";
+
+const text = defineText({
+  en: { large: "Large keys", usual: "Usual keyboard", erase: "Erase", next: "Next" },
+  ja: { large: "大きなキー", usual: "通常のキーボード", erase: "1文字消す", next: "次へ" },
+});
+
+const largeKeys = preference("large weight keys", false);
+const ROWS = [
+  ["7", "8", "9", "erase"],
+  ["4", "5", "6", "."],
+  ["1", "2", "3", "0"],
+];
+
+/** Keys for wet gloves, in place of the system's keyboard. They type into the weight field that was last touched. */
+export function useWeightKeys<Values extends FieldValues>(form: RecordForm<Values>, names: Path<Values>[]) {
+  const t = useText(text);
+  const styles = useStyles();
+  const colors = useColors();
+  const on = largeKeys.use();
+  // Like a selected field, a weight that was just moved to is replaced by the first key.
+  const [cursor, setCursor] = useState<{ name?: Path<Values>; typed?: string }>({});
+  const active = names.find((name) => name === cursor.name) ?? names[0];
+
+  function press(key: string) {
+    if (!active) return;
+    const typed = key === "erase" ? String(get(form.values, active, "")).slice(0, -1) : (cursor.typed ?? "") + key;
+    setCursor({ name: active, typed });
+    form.setValue(active, typed as never);
+    form.clearError(active);
+  }
+
+  const next = () => form.fields.get(names[(names.indexOf(active as Path<Values>) + 1) % names.length] ?? "")?.();
+
+  return {
+    toggle: (
+      <Button
+        kind="quiet"
+        icon={on ? Keyboard : Grid}
+        iconOnly
+        label={on ? t.usual : t.large}
+        onPress={() => largeKeys.set(!on)}
+      />
+    ),
+    fieldProps: (name: Path<Values>) =>
+      on && {
+        inputMode: "none" as const,
+        onFocus: () => setCursor({ name }),
+        style: name === active && { borderWidth: 3, borderColor: colors.forest },
+      },
+    keys: on && (
+      <Row gap="xs" style={styles.pad}>
+        <Stack gap="xs" style={styles.digits}>
+          {ROWS.map((row) => (
+            <Row key={row[0]} gap="xs">
+              {row.map((key) => (
+                <Touchable
+                  key={key}
+                  aria-label={key === "erase" ? t.erase : key}
+                  onPress={() => press(key)}
+                  style={styles.key}
+                >
+                  {key === "erase" ? (
+                    <Delete aria-hidden size={28} color={colors.ink} />
+                  ) : (
+                    <Text variant="title">{key}</Text>
+                  )}
+                </Touchable>
+              ))}
+            </Row>
+          ))}
+        </Stack>
+        {names.length > 1 && (
+          <Touchable onPress={next} style={styles.key}>
+            <Text strong>{t.next}</Text>
+          </Touchable>
+        )}
+      </Row>
+    ),
+  };
+}
+
+const useStyles = themedStyles((colors) => ({
+  pad: { alignItems: "stretch" },
+  digits: { flex: 4 },
+  key: {
+    flex: 1,
+    minHeight: 60,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1,
+    borderColor: colors.edge,
+    borderRadius: RADIUS,
+    backgroundColor: colors.paper,
+  },
+}));

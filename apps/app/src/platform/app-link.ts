@@ -1,0 +1,2 @@
+/** This is the app already. */
+export const appLinkTo = (_path: string): (() => void) | undefined => undefined;

@@ -1,0 +1,2 @@
+/** Phones decode by themselves. Returns whether a camera may be used at all. */
+export const prepareDecoder = () => true;

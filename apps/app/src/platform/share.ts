@@ -1,0 +1,5 @@
+import { Share } from "react-native";
+
+export const canShareText = true;
+
+export const shareText = async (message: string) => void (await Share.share({ message }));

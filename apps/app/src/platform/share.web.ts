@@ -1,0 +1,4 @@
+export const canShareText = "share" in navigator;
+
+// Closing the sheet rejects, and is no failure.
+export const shareText = (text: string) => navigator.share({ text }).catch(() => {});

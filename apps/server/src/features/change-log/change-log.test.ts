@@ -1,0 +1,39 @@
+import { changeLogApi } from "@game-meat/contract/change-log";
+import { describeChange } from "@game-meat/domain/change-log/describe";
+import { COLUMNS, isUnspoken, TABLES } from "@game-meat/domain/change-log/vocabulary";
+import { formatCode } from "@game-meat/domain/codes";
+import { expect } from "vitest";
+import { test } from "../../../../../testing/server";
+
+test("a correction reads as a sentence with old and new values", async ({ p }) => {
+  const { id, code } = await p.grade(await p.graded(), { parts: p.parts(3000, 4000) });
+  const { items } = await p.admin.call(changeLogApi.list, { query: { recordId: id, userId: p.staff.id, limit: 2 } });
+  expect(describeChange(items[0], "en")).toEqual({
+    sentence: `見本 花子 changed the purchased part “${formatCode(code)} Loin”`,
+    values: [
+      { label: "Weight", was: "2.5 kg", value: "3.0 kg" },
+      { label: "Amount", was: "¥7,500", value: "¥9,000" },
+    ],
+  });
+  expect(describeChange(items[1], "ja").values).toContainEqual({ label: "合計", was: "¥14,580", value: "¥16,200" });
+});
+
+test("the log is one organization's, filters by day, and holds no secret", async ({ p, server }) => {
+  const rows = await server.sqlAs(p.admin, (sql) => sql`select org_id, after::text from change_log`);
+  expect(new Set(rows.map(({ orgId }) => orgId))).toEqual(new Set([p.orgId]));
+  expect(JSON.stringify(rows)).not.toMatch(/argon2|hash|token/);
+  expect((await p.admin.call(changeLogApi.list, { query: { to: "2026-01-01" } })).items).toEqual([]);
+});
+
+test("every logged table and column has words", async ({ server }) => {
+  const logged = await server.services.pool`
+    select t.tgrelid::regclass::text as table, a.attname as column
+    from pg_trigger t join pg_attribute a on a.attrelid = t.tgrelid and a.attnum > 0 and not a.attisdropped
+    where t.tgname = 'record_change'`;
+  expect(logged.length).toBeGreaterThan(100);
+  expect(
+    logged
+      .filter(({ table, column }) => !TABLES[table] || !(COLUMNS[column] || isUnspoken(column)))
+      .map((each) => Object.values(each).join(".")),
+  ).toEqual([]);
+});

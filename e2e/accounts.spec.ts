@@ -1,0 +1,96 @@
+import { usersApi } from "@game-meat/contract/users";
+import { PASSWORD } from "../testing/processor";
+import { startProduct } from "../testing/product";
+import { button, confirm, DESKTOP, expect, field, save, seen, signIn, test } from "./support/test";
+
+test("an empty server leads from its link to prices and a first hunter, in Japanese", async ({ open }) => {
+  const fresh = await startProduct();
+  try {
+    await expect.poll(fresh.output).toContain("/set-up/");
+    const admin = await open(null, /http\S+\/set-up\/\w+/.exec(fresh.output())[0], {
+      ...DESKTOP,
+      locale: "ja-JP",
+      permissions: ["clipboard-read", "clipboard-write"],
+    });
+    for (const [label, value] of [
+      ["施設名", "見本ジビエ工房"],
+      ["あなたの氏名", "見本 所長"],
+      ["ログインID", "shocho"],
+      ["新しいパスワード", PASSWORD],
+    ])
+      await field(admin, label).fill(value);
+    await save(admin, "設定する");
+
+    await button(admin, /単価を入力する/).click();
+    await field(admin, "極上 ロース").click();
+    await admin.evaluate(() => navigator.clipboard.writeText("3,000\t２５００円\r\n1500\t\r\n"));
+    await admin.keyboard.press("ControlOrMeta+V");
+    await expect(field(admin, "極上 モモ")).toHaveValue("1500");
+    await button(admin, "保存").click();
+    await expect(seen(admin, "— → ¥2,500")).toBeVisible();
+    await confirm(admin);
+
+    await button(admin, /捕獲者を招待する/).click();
+    await field(admin, "氏名").fill("架空 太郎");
+    await field(admin, "ログインID").fill("shocho");
+    await save(admin, "保存して招待する");
+    await expect(seen(admin, "このログインIDはすでに使われています")).toBeVisible();
+    await field(admin, "ログインID").fill("taro");
+    await save(admin, "保存して招待する");
+
+    const hunter = await open(null, await seen(admin, /^http.*\/invite\//).textContent(), { locale: "ja-JP" });
+    await field(hunter, "新しいパスワード").fill(PASSWORD);
+    await button(hunter, "はじめる").click();
+    await expect(seen(hunter, "捕獲の記録はまだありません")).toBeVisible();
+    await hunter.getByRole("link", { name: "メニュー" }).click();
+    await button(hunter, "本日の買取単価").click();
+    await expect(seen(hunter, "2,500")).toBeVisible();
+  } finally {
+    await fresh.stop();
+  }
+});
+
+test("sign-in says what is wrong", async ({ open }) => {
+  const page = await open(null);
+  await field(page, "Login ID or e-mail").fill("nobody");
+  await field(page, "Password").fill("no such password");
+  await field(page, "Password").press("Enter");
+  await expect(seen(page, "Ask your processor for an account")).toBeVisible();
+  await page.route("**/api/**", (route) => route.abort());
+  await button(page, "Sign in").click();
+  await expect(seen(page, "Service unavailable, retry")).toBeVisible();
+});
+
+test("a failing network signs nobody out, and a disabled account does at once", async ({ p, open }) => {
+  await p.registered();
+  const page = await open(p.hunter);
+  await expect(seen(page, "架空の沢")).toBeVisible();
+  await page.route("**/api/**", (route) => route.abort());
+  await page.reload();
+  await expect(seen(page, "架空の沢")).toBeVisible();
+
+  await page.unrouteAll();
+  await page.reload();
+  await p.admin.call(usersApi.update, { params: p.hunter, body: { active: false } });
+  await expect(seen(page, "This account is disabled")).toBeVisible();
+});
+
+test("the next person at a device sees neither the records nor the drafts of the last", async ({ p, open }) => {
+  await p.registered();
+  const page = await open(p.hunter);
+  await expect(seen(page, "架空の沢")).toBeVisible();
+  await button(page, "New capture").click();
+  await field(page, "Place name").fill("秘密の谷");
+
+  const changeTo = async (person) => {
+    await page.goto("/account");
+    await button(page, "Sign out").click();
+    await confirm(page, "Sign out");
+    await signIn(page, person);
+  };
+  await changeTo(await p.addPerson("hunter"));
+  await expect(seen(page, "No captures yet")).toBeVisible();
+  await expect(page.getByText(/架空の沢|秘密の谷/)).toHaveCount(0);
+  await changeTo(p.hunter);
+  await expect(seen(page, "秘密の谷")).toBeVisible();
+});

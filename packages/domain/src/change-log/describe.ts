@@ -1,0 +1,86 @@
+import { formatDay, formatInstant, isDay } from "../calendar";
+import { CODE_PATTERN, formatCode } from "../codes";
+import { formatKg, formatYen } from "../units";
+import type { Language } from "../wording";
+import { COLUMNS, TABLES } from "./vocabulary";
+
+type Row = Record<string, unknown>;
+
+export interface Change {
+  table: string;
+  action: "insert" | "update" | "delete";
+  user: { displayName: string } | null;
+  before: Row | null;
+  after: Row | null;
+  names: Record<string, string>;
+}
+
+const WORDS = {
+  en: { operator: "The operator", yes: "Yes", no: "No", insert: "added", update: "changed", delete: "deleted" },
+  ja: { operator: "運営者", yes: "はい", no: "いいえ", insert: "登録", update: "変更", delete: "削除" },
+};
+
+function inWords(name: string, value: unknown, names: Change["names"], language: Language): string {
+  const kind = COLUMNS[name]?.kind;
+  if (value === null || value === undefined || kind === undefined) return "";
+  if (typeof kind === "object")
+    return [value]
+      .flat()
+      .map((choice) => kind[String(choice)]?.[language] ?? "")
+      .join(", ");
+  switch (kind) {
+    case "grams":
+      return formatKg(Number(value));
+    case "yen":
+      return formatYen(Number(value));
+    case "percent":
+      return `${value}%`;
+    case "day":
+      return formatDay(String(value), language);
+    case "instant":
+      return formatInstant(String(value), language);
+    case "flag":
+      return WORDS[language][value ? "yes" : "no"];
+    case "count":
+      return String((value as unknown[]).length || "");
+    case "adjustments":
+      return (value as { label: string; yen: number }[])
+        .map(({ label, yen }) => `${label} ${formatYen(yen)}`)
+        .join(", ");
+    case "record": {
+      const called = names[String(value)] ?? "";
+      return isDay(called) ? formatDay(called, language) : CODE_PATTERN.test(called) ? formatCode(called) : called;
+    }
+    case "text":
+      return name === "code" ? formatCode(String(value)) : String(value);
+  }
+}
+
+/** A row of the change log as a sentence, with each value that changed as old and new. */
+export function describeChange({ table, action, user, before, after, names }: Change, language: Language) {
+  const words = WORDS[language];
+  const row = after ?? before ?? {};
+  const { namedBy = [], ...noun } = TABLES[table] ?? { en: "a record", ja: "記録" };
+  const say = (name: string, from: Row | null) => inWords(name, from?.[name], names, language);
+
+  const who = user?.displayName ?? words.operator;
+  const which = namedBy
+    .map((name) => say(name, row))
+    .filter(Boolean)
+    .join(" ");
+  const sentence =
+    language === "ja"
+      ? `${who}が${noun.ja}${which && `「${which}」`}を${words[action]}しました`
+      : `${who} ${words[action]} ${noun.en}${which && ` “${which}”`}`;
+
+  const values = Object.entries(COLUMNS).flatMap(([name, label]) => {
+    const value = say(name, row);
+    if (action !== "update")
+      return value && !namedBy.includes(name) ? [{ label: label[language], value, was: undefined }] : [];
+    const changed = JSON.stringify(before?.[name]) !== JSON.stringify(after?.[name]);
+    return changed
+      ? [{ label: label[language], value: value || "—", was: (say(name, before) || "—") as string | undefined }]
+      : [];
+  });
+  return { sentence, values };
+}
