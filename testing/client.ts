@@ -25,8 +25,8 @@ export const clientOf =
     if (route.download) return Buffer.from(await response.arrayBuffer());
     if (!route.reply) return undefined;
 
-    const reply = await response.json();
-    const checked = validate(route.reply, structuredClone(reply));
+    const text = await response.text();
+    const [reply, checked] = [JSON.parse(text), validate(route.reply, JSON.parse(text))];
     assert.deepEqual(
       checked.problems,
       undefined,

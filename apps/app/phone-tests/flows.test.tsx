@@ -8,9 +8,11 @@ import { signOut } from "../src/api/session";
 import { App } from "../src/app";
 import { serverChoice } from "../src/platform/server-address";
 
-configure({ asyncUtilTimeout: 60_000 });
+configure({ asyncUtilTimeout: 30_000 });
 // Replies and timers of the real network land between the test's steps.
-globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 let product;
 let p;
@@ -26,7 +28,8 @@ afterEach(async () => {
 });
 afterAll(() => product.stop());
 
-const press = async (name, role = "button") => fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+const press = async (name, role = "button") =>
+  void fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function save(name = "Save") {

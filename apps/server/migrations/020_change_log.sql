@@ -20,8 +20,9 @@ call open_to_admins('change_log');
 -- Logs a change and announces it to the sockets. The announcement carries ids only, and is sent on commit.
 create function record_change() returns trigger language plpgsql security definer set search_path = public, pg_temp as $$
 declare
-  old_row jsonb := to_jsonb(old);
-  new_row jsonb := to_jsonb(new);
+  -- A document's content is large and never changes.
+  old_row jsonb := to_jsonb(old) - 'content';
+  new_row jsonb := to_jsonb(new) - 'content';
   latest jsonb := coalesce(new_row, old_row);
   record_id uuid := latest ->> tg_argv[0];
   org uuid := coalesce(latest ->> 'org_id', latest ->> 'id');

@@ -5,6 +5,7 @@ create table organizations (
   phone text not null default '',
   invoice_reg_no text check (invoice_reg_no ~ '^T[0-9]{13}$'),
   language text not null default 'ja' check (language in ('ja', 'en')),
+  municipalities text[] not null default '{}',
   contract_active boolean not null default true
 );
 call count_revisions('organizations');
@@ -12,7 +13,7 @@ call log_changes('organizations', audience => 'hunters');
 call open_to_system('organizations');
 create policy own_organization on organizations to gm_hunter, gm_staff using (id = (select actor_org()));
 grant select on organizations to gm_hunter, gm_staff;
-grant update (name, address, phone, invoice_reg_no, language) on organizations to gm_admin;
+grant update (name, address, phone, invoice_reg_no, language, municipalities) on organizations to gm_admin;
 grant insert, update (contract_active) on organizations to gm_system;
 
 create table users (

@@ -1,3 +1,10 @@
+-- The hunter map's cell of about 5 km: the JIS X 0410 second-level code, then 1 SW, 2 SE, 3 NW or 4 NE. Null outside Japan.
+create function mesh_of(lat numeric, lng numeric) returns text language sql immutable parallel safe
+return case when lat between 20 and 46 and lng between 122 and 154 then
+  floor(lat * 1.5)::text || floor(lng - 100)::text || (floor(lat * 12) % 8)::text || (floor(lng * 8) % 8)::text
+    || (1 + floor(lng * 16) % 2 + 2 * (floor(lat * 24) % 2))::text
+end;
+
 create table captures (
   id uuid primary key default gen_random_uuid(),
   org_id uuid not null default actor_org(),
@@ -15,7 +22,16 @@ create table captures (
   estimated_grams integer check (estimated_grams between 1 and 500000),
   notes text not null default '',
   photo_ids uuid[] not null default '{}' check (cardinality(photo_ids) <= 3),
+  municipality text,
+  purpose text check (purpose in ('hunting', 'pestControl')),
+  -- Prefectures print their own numbers.
+  mesh_override text,
+  mesh_code text generated always as (coalesce(mesh_override, mesh_of(lat::numeric, lng::numeric))) stored,
+  -- Answers by question. One that was not answered is absent, never "normal".
+  hygiene jsonb not null default '{}',
+  place_key text not null generated always as (search_key(place_name)) stored,
   status text not null default 'registered',
+  condition text check (condition in ('refused', 'held', 'condemned')),
   recorded_by uuid not null default actor_id(),
   constraint captures_species_named check (species <> 'other' or species_other is not null),
   constraint captures_place_given check (place_name ~ '[^[:space:]　]' or lat is not null),
@@ -27,22 +43,25 @@ create table captures (
 create index on captures (hunter_id, captured_at, id);
 create index on captures (org_id, captured_at, id);
 create index on captures (org_id, status, captured_at, id);
+create index on captures (org_id, captured_at, id) where condition is not null;
 call count_revisions('captures');
 call log_changes('captures');
 call open_to_staff('captures');
 call open_to_its_hunter('captures');
 
--- Nobody is granted the status: it follows from the stages that exist.
+-- Nobody is granted the status or the condition: they follow from the stages and restrictions that exist.
 grant insert (hunter_id, code),
-  insert (species, species_other, captured_at, place_name, lat, lng, method, sex, age_class, estimated_grams, notes, photo_ids),
-  update (species, species_other, captured_at, place_name, lat, lng, method, sex, age_class, estimated_grams, notes, photo_ids)
+  insert (species, species_other, captured_at, place_name, lat, lng, method, sex, age_class, estimated_grams, notes, photo_ids,
+    municipality, purpose, mesh_override, hygiene),
+  update (species, species_other, captured_at, place_name, lat, lng, method, sex, age_class, estimated_grams, notes, photo_ids,
+    municipality, purpose, mesh_override, hygiene)
   on captures to gm_hunter, gm_staff;
 grant delete on captures to gm_hunter, gm_admin;
 
 -- A trigger, because a policy would skip the row in silence.
 create function lock_delivered_capture() returns trigger language plpgsql as $$
 begin
-  if old.status <> 'registered' then perform refuse('capture_locked'); end if;
+  if old.status <> 'registered' or old.condition is not null then perform refuse('capture_locked'); end if;
   return coalesce(new, old);
 end $$;
 create trigger lock_delivered_capture before update or delete on captures

@@ -8,6 +8,7 @@ begin
     (select name from part_types where id = record),
     (select effective_from::text from price_versions where id = record),
     (select number from lots where id = record),
+    (select number from documents where id = record),
     (select coalesce(before ->> 'code', before ->> 'number') from change_log
      where record_id = record and action = 'delete' and table_name in ('captures', 'lots') limit 1)
   );

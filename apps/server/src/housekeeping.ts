@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from "fastify";
 import { asSystem } from "./db/database";
 import { SESSION_IDLE_DAYS } from "./features/auth/sessions";
+import { confirmBySilence, renderMissingFiles } from "./features/documents/chores";
 import type { Services } from "./services";
 
 const FIRST_AFTER_MS = 60_000;
@@ -16,7 +17,12 @@ export const sweepExpired = ({ pool }: Services) =>
     await tx`delete from attempts where resets_at < now()`;
   });
 
-const chores: ((services: Services) => unknown)[] = [sweepExpired, (services) => services.tidy?.()];
+const chores: ((services: Services) => unknown)[] = [
+  sweepExpired,
+  confirmBySilence,
+  renderMissingFiles,
+  (services) => services.tidy?.(),
+];
 
 /** Runs the chores every hour until the returned function is called. Each is safe to run on several servers at once. */
 export function keepHouse(services: Services, log: FastifyBaseLogger) {

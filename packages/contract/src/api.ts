@@ -1,20 +1,21 @@
 // The whole contract. The app imports one feature at a time instead, to keep its first download small.
 
-import { analysisApi, analysisRefusals } from "./analysis";
-import { applicationRefusals, applicationsApi } from "./applications";
+import { analysisApi } from "./analysis";
+import { applicationsApi } from "./applications";
 import { authApi, authRefusals } from "./auth";
-import { butcheringApi, butcheringRefusals } from "./butchering";
+import { butcheringApi } from "./butchering";
 import { captureRefusals, capturesApi } from "./captures";
 import { changeLogApi } from "./change-log";
 import { commonRefusals } from "./core/common-refusals";
 import type { RefusalMaker } from "./core/refusal";
 import { documentRefusals, documentsApi } from "./documents";
-import { exportRefusals, exportsApi } from "./exports";
+import { exportsApi, sheetsApi } from "./exports";
 import { historyApi } from "./history";
 import { importRefusals, importsApi } from "./imports";
 import { lotRefusals, lotsApi } from "./lots";
 import { mapApi } from "./map";
-import { monitoringApi, monitoringRefusals } from "./monitoring";
+import { monitoringApi } from "./monitoring";
+import { monthCloseApi, monthCloseRefusals } from "./month-close";
 import { notificationsApi } from "./notifications";
 import { organizationApi } from "./organization";
 import { paymentRefusals, paymentsApi } from "./payments";
@@ -24,9 +25,10 @@ import { priceRefusals, pricesApi } from "./prices";
 import { purchaseRefusals, purchasesApi } from "./purchases";
 import { queuesApi } from "./queues";
 import { receptionRefusals, receptionsApi } from "./receptions";
+import { safetyApi, safetyRefusals } from "./safety";
 import { shipmentRefusals, shipmentsApi } from "./shipments";
 import { systemApi, systemRefusals } from "./system";
-import { traceApi, traceRefusals } from "./trace";
+import { traceApi } from "./trace";
 import { userRefusals, usersApi } from "./users";
 
 export const api = {
@@ -37,12 +39,14 @@ export const api = {
   captures: capturesApi,
   changeLog: changeLogApi,
   documents: documentsApi,
+  sheets: sheetsApi,
   exports: exportsApi,
   history: historyApi,
   imports: importsApi,
   lots: lotsApi,
   map: mapApi,
   monitoring: monitoringApi,
+  monthClose: monthCloseApi,
   notifications: notificationsApi,
   organization: organizationApi,
   payments: paymentsApi,
@@ -52,6 +56,7 @@ export const api = {
   purchases: purchasesApi,
   queues: queuesApi,
   receptions: receptionsApi,
+  safety: safetyApi,
   shipments: shipmentsApi,
   system: systemApi,
   trace: traceApi,
@@ -60,24 +65,20 @@ export const api = {
 
 export const allRefusals = [
   commonRefusals,
-  analysisRefusals,
-  applicationRefusals,
   authRefusals,
-  butcheringRefusals,
   captureRefusals,
   documentRefusals,
-  exportRefusals,
   importRefusals,
   lotRefusals,
-  monitoringRefusals,
+  monthCloseRefusals,
   paymentRefusals,
   photoRefusals,
   priceImportRefusals,
   priceRefusals,
   purchaseRefusals,
   receptionRefusals,
+  safetyRefusals,
   shipmentRefusals,
   systemRefusals,
-  traceRefusals,
   userRefusals,
 ].flatMap((group) => Object.values<RefusalMaker>(group));

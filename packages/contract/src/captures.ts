@@ -1,5 +1,13 @@
-import { AGE_CLASSES, MEAT_USES, METHODS, SEXES, SPECIES, STATUSES } from "@game-meat/domain/animals";
+import { AGE_CLASSES, MEAT_USES, METHODS, PURPOSE_NAMES, SEXES, SPECIES, STATUSES } from "@game-meat/domain/animals";
+import { type Hygiene, QUESTIONS } from "@game-meat/domain/hygiene";
 import { EVERYONE } from "@game-meat/domain/roles";
+import {
+  CONDITION_NAMES,
+  INSPECTION_NAMES,
+  RESTRICTION_NAMES,
+  RESULT_NAMES,
+  TEST_NAMES,
+} from "@game-meat/domain/safety";
 import { refusals } from "./core/refusal";
 import { route } from "./core/route";
 import {
@@ -7,9 +15,11 @@ import {
   day,
   filledText,
   grams,
+  gramsOrZero,
   type Infer,
   id,
   instant,
+  keyOf,
   listOf,
   month,
   nullable,
@@ -20,15 +30,27 @@ import {
   partial,
   pastInstant,
   person,
+  queryFlag,
   revision,
   signedYen,
   text,
+  totalGrams,
   yen,
+  yielding,
 } from "./core/shapes";
 
 export const MAX_PHOTOS = 3;
 
-const captureFields = object({
+const hygiene = yielding<Hygiene>(
+  Object.fromEntries(
+    QUESTIONS.map(([key, { answers }]) => [
+      `${key}?`,
+      answers === "text" ? filledText(50) : answers === "instant" ? pastInstant : keyOf(answers),
+    ]),
+  ),
+);
+
+export const captureFields = object({
   species: oneOf(SPECIES),
   "speciesOther?": nullable(filledText(50)),
   capturedAt: pastInstant,
@@ -41,22 +63,35 @@ const captureFields = object({
   ageClass: oneOf(AGE_CLASSES),
   "estimatedGrams?": nullable(grams),
   "notes?": text(2000),
+  "municipality?": nullable(filledText(50)),
+  "purpose?": nullable(keyOf(PURPOSE_NAMES)),
+  /** Replaces the mesh code that the position gives. */
+  "meshOverride?": nullable(filledText(20)),
+  "hygiene?": hygiene,
   "photoIds?": listOf(id, { max: MAX_PHOTOS }),
 });
 
-const receptionSummary = object({ id, revision, receivedAt: instant, carcassGrams: grams });
+const receptionSummary = object({
+  id,
+  revision,
+  receivedAt: instant,
+  carcassGrams: grams,
+  tagNumber: "number.integer",
+});
 const purchaseSummary = object({ id, revision, subtotalYen: yen, taxYen: yen, totalYen: yen });
-const butcheringSummary = object({ id, revision, yieldPct: "number" });
+const butcheringSummary = object({ id, revision, yieldPct: "number", leftGrams: totalGrams });
 
 /** A row of a list. A stage that the animal has not reached is null. */
 export const captureSummary = object({
   id,
   code: "string",
   status: oneOf(STATUSES),
+  condition: nullable(keyOf(CONDITION_NAMES)),
   species: oneOf(SPECIES),
   speciesOther: "string | null",
   capturedAt: instant,
   placeName: "string",
+  meshCode: "string | null",
   hunter: person,
   reception: nullable(receptionSummary),
   purchase: nullable(purchaseSummary),
@@ -78,6 +113,22 @@ const purchase = object({
 });
 export type Purchase = Infer<typeof purchase>;
 
+const restriction = object({
+  id,
+  kind: keyOf(RESTRICTION_NAMES),
+  reason: "string",
+  test: nullable(keyOf(TEST_NAMES)),
+  /** Null for the whole animal. */
+  grams: nullable(grams),
+  result: nullable(keyOf(RESULT_NAMES)),
+  closingNote: "string",
+  placedAt: instant,
+  placedBy: "string",
+  closedAt: nullable(instant),
+  closedBy: "string | null",
+});
+export type Restriction = Infer<typeof restriction>;
+
 export const capture = object({
   ...captureSummary,
   revision,
@@ -89,16 +140,43 @@ export const capture = object({
   estimatedGrams: nullable(grams),
   notes: "string",
   photoIds: listOf(id),
+  municipality: "string | null",
+  purpose: nullable(keyOf(PURPOSE_NAMES)),
+  meshOverride: "string | null",
+  hygiene,
+  restrictions: listOf(restriction),
   hunter: { ...person, phone: "string | null" },
-  reception: nullable({ ...receptionSummary, tempNote: "string", receivedBy: "string" }),
+  reception: nullable({
+    ...receptionSummary,
+    tempNote: "string",
+    temperatureTenths: "number | null",
+    inspection: nullable(keyOf(INSPECTION_NAMES)),
+    receivedBy: "string",
+  }),
   purchase: nullable(purchase),
-  butchering: nullable({ ...butcheringSummary, doneAt: instant, doneBy: "string" }),
+  butchering: nullable({
+    ...butcheringSummary,
+    doneAt: instant,
+    doneBy: "string",
+    meatGrams: totalGrams,
+    lossGrams: gramsOrZero,
+    usedGrams: totalGrams,
+    parts: listOf({ partTypeId: id, name: "string", grams }),
+  }),
 });
 export type Capture = Infer<typeof capture>;
 
 const habits = object({
   places: listOf({ placeName: "string", lat: capture.lat, lng: capture.lng }),
-  last: nullable({ species: capture.species, speciesOther: capture.speciesOther, method: capture.method }),
+  last: nullable({
+    species: capture.species,
+    speciesOther: capture.speciesOther,
+    method: capture.method,
+    municipality: capture.municipality,
+    purpose: capture.purpose,
+  }),
+  /** The latest hygiene record that has any answer. */
+  hygiene,
 });
 export type Habits = Infer<typeof habits>;
 
@@ -115,6 +193,10 @@ export const capturesApi = {
       "month?": month,
       "hunterId?": id,
       "rankId?": id,
+      "condition?": keyOf(CONDITION_NAMES),
+      /** Only animals that can feed a lot. */
+      "inStock?": queryFlag,
+      "search?": text(100),
       "receivedFrom?": day,
       "receivedTo?": day,
       ...pageQuery,

@@ -9,7 +9,13 @@ const notification = object({
   kind: oneOf(NOTICE_KINDS),
   captureId: nullable(id),
   capture: nullable({ code: "string", species: oneOf(SPECIES), speciesOther: "string | null", capturedAt: instant }),
-  facts: { "totalYen?": yen, "previousTotalYen?": yen },
+  facts: {
+    "totalYen?": yen,
+    "previousTotalYen?": yen,
+    "reason?": "string",
+    "documentId?": id,
+    "documentNumber?": "string",
+  },
   read: "boolean",
   createdAt: instant,
 });

@@ -1,7 +1,18 @@
 import { ADMINS, EVERYONE } from "@game-meat/domain/roles";
 import { LANGUAGES } from "@game-meat/domain/wording";
 import { route } from "./core/route";
-import { filledText, type Infer, id, nullable, object, oneOf, registrationNumber, revision, text } from "./core/shapes";
+import {
+  filledText,
+  type Infer,
+  id,
+  listOf,
+  nullable,
+  object,
+  oneOf,
+  registrationNumber,
+  revision,
+  text,
+} from "./core/shapes";
 
 const organization = object({
   id,
@@ -12,6 +23,8 @@ const organization = object({
   invoiceRegNo: "string | null",
   /** The language of its documents. */
   language: oneOf(LANGUAGES),
+  /** The places that hunters choose from. */
+  municipalities: "string[]",
 });
 export type Organization = Infer<typeof organization>;
 
@@ -34,6 +47,7 @@ export const organizationApi = {
       "phone?": text(30),
       "invoiceRegNo?": nullable(registrationNumber),
       "language?": oneOf(LANGUAGES),
+      "municipalities?": listOf(filledText(50), { max: 100 }),
       "revision?": revision,
     },
     reply: organization,

@@ -13,6 +13,6 @@ export const queuesApi = {
     path: "/queues",
     roles: STAFF,
     summary: "Today's receptions, latest first, and the animals that wait for each stage, oldest first",
-    reply: { receivedToday: queue, awaitingGrading: queue, awaitingButchering: queue },
+    reply: { receivedToday: queue, awaitingGrading: queue, awaitingButchering: queue, onHold: queue },
   }),
 };

@@ -1,11 +1,31 @@
 import { ADMINS, STAFF } from "@game-meat/domain/roles";
+import { INSPECTION_NAMES } from "@game-meat/domain/safety";
 import { MAX_GRAMS } from "@game-meat/domain/units";
 import { capture } from "./captures";
 import { refusals } from "./core/refusal";
 import { route } from "./core/route";
-import { code, grams, instant, nullable, object, pastInstant, queryInteger, revision, text, yen } from "./core/shapes";
+import {
+  code,
+  grams,
+  instant,
+  integer,
+  keyOf,
+  nullable,
+  object,
+  pastInstant,
+  queryInteger,
+  revision,
+  text,
+  yen,
+} from "./core/shapes";
 
-const receptionFields = object({ receivedAt: pastInstant, carcassGrams: grams, "tempNote?": text(500) });
+export const receptionFields = object({
+  receivedAt: pastInstant,
+  carcassGrams: grams,
+  "tempNote?": text(500),
+  "temperatureTenths?": nullable(integer(-999, 999)),
+  "inspection?": nullable(keyOf(INSPECTION_NAMES)),
+});
 
 export const receptionsApi = {
   lookUp: route({
@@ -14,6 +34,14 @@ export const receptionsApi = {
     roles: STAFF,
     summary: "Find the capture of a scanned or typed code, at any stage",
     query: { code },
+    reply: capture,
+  }),
+  byTag: route({
+    method: "GET",
+    path: "/receptions/tag",
+    roles: STAFF,
+    summary: "Find the capture of a tag's number",
+    query: { number: queryInteger(0, 9_999_999) },
     reply: capture,
   }),
   create: route({
@@ -62,6 +90,11 @@ export const receptionRefusals = refusals({
     field: "code",
     en: "This code belongs to another processor",
     ja: "ほかの処理施設の個体番号です",
+  },
+  animal_refused: {
+    status: 409,
+    en: "This animal was refused. Reverse the refusal first",
+    ja: "この個体は受入不可になっています。先に受入不可を取り消してください",
   },
   already_received: { status: 409, en: "This animal was already received", ja: "この個体はすでに受入済みです" },
 });

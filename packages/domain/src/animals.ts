@@ -1,6 +1,4 @@
-import type { Language, Wording } from "./wording";
-
-const keysOf = <K extends string>(names: Record<K, Wording>) => Object.keys(names) as K[];
+import { keysOf, type Language } from "./wording";
 
 export const SPECIES_NAMES = {
   deer: { en: "Deer", ja: "シカ" },
@@ -49,3 +47,9 @@ export type MeatUse = keyof typeof MEAT_USE_NAMES;
 
 export const speciesName = (animal: { species: Species; speciesOther: string | null }, language: Language) =>
   (animal.species === "other" && animal.speciesOther) || SPECIES_NAMES[animal.species][language];
+
+export const PURPOSE_NAMES = {
+  hunting: { en: "Hunting", ja: "狩猟" },
+  pestControl: { en: "Pest control", ja: "有害捕獲" },
+};
+export type Purpose = keyof typeof PURPOSE_NAMES;

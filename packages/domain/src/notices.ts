@@ -1,6 +1,14 @@
 import type { Yen } from "./units";
 
-export const NOTICE_KINDS = ["received", "priced", "priceChanged", "receptionDeleted", "purchaseDeleted"] as const;
+export const NOTICE_KINDS = [
+  "received",
+  "priced",
+  "priceChanged",
+  "receptionDeleted",
+  "purchaseDeleted",
+  "refused",
+  "documentIssued",
+] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
 export interface Notice {
@@ -8,7 +16,7 @@ export interface Notice {
   kind: NoticeKind;
   captureId?: string;
   /** What was true when the notice was sent; the record may have moved on since. */
-  facts?: { totalYen?: Yen; previousTotalYen?: Yen };
+  facts?: { totalYen?: Yen; previousTotalYen?: Yen; reason?: string; documentId?: string; documentNumber?: string };
 }
 
 /** How a hunter is told of something. */

@@ -83,3 +83,17 @@ export function parsePercent(text: string): Parsed<number> {
     ? { value: Number(typed) }
     : refuse("Enter a whole percentage, like 8", "整数のパーセントで入力してください（例：8）");
 }
+
+/** Degrees Celsius, as tenths. */
+export function parseTemperature(text: string): Parsed<number> {
+  const [, minus, whole, tenth = "0"] =
+    /^([-−ー])?(\d{1,2})(?:\.(\d))?$/.exec(fromIme(text).replace(/\s*(°C|度)$/i, "")) ?? [];
+  if (whole === undefined)
+    return refuse(
+      "Enter degrees with at most one decimal, like 38.5",
+      "小数1桁までの数字で入力してください（例：38.5）",
+    );
+  return { value: (minus ? -1 : 1) * Number(whole + tenth) };
+}
+
+export const temperatureText = (tenths: number) => (tenths / 10).toFixed(1);

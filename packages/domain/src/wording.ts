@@ -6,3 +6,11 @@ export type Wording = Readonly<Record<Language, string>>;
 
 /** What reading typed text gives: the value, or why there is none. */
 export type Parsed<T> = { value: T; problem?: undefined } | { problem: Wording };
+
+/** The values of a table of names, in its order. */
+export const keysOf = <K extends string>(names: Record<K, Wording>) => Object.keys(names) as K[];
+
+export const listed = (items: readonly Wording[]): Wording => ({
+  en: items.map(({ en }) => en).join(", "),
+  ja: items.map(({ ja }) => ja).join("、"),
+});

@@ -1,5 +1,6 @@
 import { Command } from "commander";
 import { setupLink } from "../features/auth/first-run";
+import { reportServerError } from "../features/monitoring/raygun";
 import { keepHouse } from "../housekeeping";
 import { buildServer } from "../http/server";
 import { openServices, type Services } from "../services";
@@ -32,6 +33,11 @@ export async function serve(services: Services) {
   });
   console.log(`Game Meat Trading is at ${publicUrl}\nData: ${dataDir}`);
   if (link) console.log(`Set up your processor with this one-time link: ${link}`);
+
+  process.once("uncaughtException", (error) => {
+    console.error(error.stack);
+    void reportServerError(services.settings, error).finally(() => process.exit(1));
+  });
 
   let stopping: Promise<void> | undefined;
   // npm passes on a signal that the terminal has already sent, so a second one must not cut the first short.

@@ -68,9 +68,15 @@ export class ActorDatabase {
     }
   }
 
-  /** For work that is no part of the request's one remembered write, such as a check before it or a follow-up. */
-  get unkeyed() {
-    return new ActorDatabase(this.pool, this.actor);
+  /** Does the work to see what comes of it, and keeps none of it. */
+  async rehearsal<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
+    return (await this.pool.begin(async (tx) => {
+      await this.enter(tx);
+      await tx`savepoint rehearsal`;
+      const result = await work(tx);
+      await tx`rollback to savepoint rehearsal`;
+      return result;
+    })) as T;
   }
 
   /** Throws unless the person may still act. */

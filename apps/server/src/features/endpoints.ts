@@ -5,12 +5,13 @@ import { butcheringRoutes } from "./butchering/routes";
 import { captureRoutes } from "./captures/routes";
 import { changeLogRoutes } from "./change-log/routes";
 import { documentRoutes } from "./documents/routes";
-import { exportRoutes } from "./exports/routes";
+import { exportRoutes, spreadsheetRoutes } from "./exports/routes";
 import { historyRoutes } from "./history/routes";
 import { importRoutes } from "./imports/routes";
 import { lotRoutes } from "./lots/routes";
 import { mapRoutes } from "./map/routes";
 import { monitoringRoutes } from "./monitoring/routes";
+import { monthCloseRoutes } from "./month-close/routes";
 import { notificationRoutes } from "./notifications/routes";
 import { organizationRoutes } from "./organization/routes";
 import { paymentRoutes } from "./payments/routes";
@@ -20,6 +21,7 @@ import { priceRoutes } from "./prices/routes";
 import { purchaseRoutes } from "./purchases/routes";
 import { queueRoutes } from "./queues/routes";
 import { receptionRoutes } from "./receptions/routes";
+import { safetyRoutes } from "./safety/routes";
 import { shipmentRoutes } from "./shipments/routes";
 import { systemRoutes } from "./system/routes";
 import { traceRoutes } from "./trace/routes";
@@ -33,12 +35,14 @@ export const endpoints = [
   captureRoutes,
   changeLogRoutes,
   documentRoutes,
+  spreadsheetRoutes,
   exportRoutes,
   historyRoutes,
   importRoutes,
   lotRoutes,
   mapRoutes,
   monitoringRoutes,
+  monthCloseRoutes,
   notificationRoutes,
   organizationRoutes,
   paymentRoutes,
@@ -48,6 +52,7 @@ export const endpoints = [
   purchaseRoutes,
   queueRoutes,
   receptionRoutes,
+  safetyRoutes,
   shipmentRoutes,
   systemRoutes,
   traceRoutes,

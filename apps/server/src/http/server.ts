@@ -1,9 +1,11 @@
 import cookie from "@fastify/cookie";
 import Fastify, { type FastifyServerOptions, LogController } from "fastify";
 import { endpoints } from "../features/endpoints";
+import { serveShopperPage } from "../features/lots/shopper-page";
+import { reportServerError } from "../features/monitoring/raygun";
 import { serveLiveEvents } from "../live/socket";
 import type { Services } from "../services";
-import { answerError } from "./errors";
+import { answerError, refusalOf } from "./errors";
 import { mount } from "./mount";
 import { serveWebApp } from "./web-app";
 
@@ -16,6 +18,10 @@ export async function buildServer(services: Services, logger: FastifyServerOptio
   });
   server.decorateRequest("actor");
   server.setErrorHandler(answerError);
+  server.addHook("onError", async ({ actor, routeOptions }, _, error) => {
+    if (!refusalOf(error))
+      void reportServerError(services.settings, error, { role: actor?.role, route: routeOptions.url });
+  });
   // Without text/plain, no other site can post here from a form or without a preflight, which nothing answers.
   server.removeContentTypeParser("text/plain");
   server.addContentTypeParser(
@@ -27,6 +33,9 @@ export async function buildServer(services: Services, logger: FastifyServerOptio
   await server.register(cookie, { hook: false });
   await serveLiveEvents(server, services);
   for (const endpoint of endpoints) mount(server, services, endpoint);
-  await server.register((pages) => serveWebApp(pages, services.settings));
+  await server.register(async (pages) => {
+    await serveWebApp(pages, services.settings);
+    serveShopperPage(pages, services);
+  });
   return server;
 }

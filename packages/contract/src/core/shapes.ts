@@ -14,13 +14,14 @@ import {
 import { parseCode } from "@game-meat/domain/codes";
 import { parseRegistrationNumber } from "@game-meat/domain/registration";
 import { type Grams, MAX_GRAMS, MAX_YEN, type Yen } from "@game-meat/domain/units";
-import type { Parsed, Wording } from "@game-meat/domain/wording";
+import { keysOf, type Parsed, type Wording } from "@game-meat/domain/wording";
 import type { Traversal, type } from "arktype";
 
 export type Shape<T> = type.cast<T>;
 export type Infer<Definition> = type.infer<Definition>;
 
-const yielding = <T>(definition: unknown) => definition as Shape<T>;
+/** Names the type of a definition that is built at run time. */
+export const yielding = <T>(definition: unknown) => definition as Shape<T>;
 
 /** Keeps an object definition's literal types. */
 export const object = <const Definition extends object>(definition: Definition) => definition;
@@ -54,6 +55,8 @@ export const parsedBy = (parse: (text: string) => Parsed<string>) =>
 
 export const nullable = <const Of>(of: Of) => yielding<Infer<Of> | null>([of, "|", "null"]);
 export const oneOf = <const T extends string | number>(values: readonly T[]) => yielding<T>(["===", ...values]);
+/** A key of a table of names. */
+export const keyOf = <Key extends string>(names: Record<Key, Wording>) => oneOf(keysOf(names));
 export const listOf = <const Of>(of: Of, { min = 0, max }: { min?: number; max?: number } = {}) =>
   yielding<Infer<Of>[]>(max === undefined ? [of, "[]"] : [[of, "[]"], "&", `${min} <= unknown[] <= ${max}`]);
 

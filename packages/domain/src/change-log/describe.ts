@@ -1,6 +1,7 @@
 import { formatDay, formatInstant, isDay } from "../calendar";
 import { CODE_PATTERN, formatCode } from "../codes";
-import { formatKg, formatYen } from "../units";
+import { answerInWords, type Hygiene, QUESTIONS } from "../hygiene";
+import { formatKg, formatYen, temperatureText } from "../units";
 import type { Language } from "../wording";
 import { COLUMNS, TABLES } from "./vocabulary";
 
@@ -41,6 +42,12 @@ function inWords(name: string, value: unknown, names: Change["names"], language:
       return formatInstant(String(value), language);
     case "flag":
       return WORDS[language][value ? "yes" : "no"];
+    case "degrees":
+      return `${temperatureText(Number(value))} °C`;
+    case "list":
+      return (value as string[]).join(", ");
+    case "hygiene":
+      return "";
     case "count":
       return String((value as unknown[]).length || "");
     case "adjustments":
@@ -73,14 +80,26 @@ export function describeChange({ table, action, user, before, after, names }: Ch
       ? `${who}が${noun.ja}${which && `「${which}」`}を${words[action]}しました`
       : `${who} ${words[action]} ${noun.en}${which && ` “${which}”`}`;
 
-  const values = Object.entries(COLUMNS).flatMap(([name, label]) => {
-    const value = say(name, row);
-    if (action !== "update")
-      return value && !namedBy.includes(name) ? [{ label: label[language], value, was: undefined }] : [];
-    const changed = JSON.stringify(before?.[name]) !== JSON.stringify(after?.[name]);
-    return changed
-      ? [{ label: label[language], value: value || "—", was: (say(name, before) || "—") as string | undefined }]
-      : [];
-  });
+  const answer = (from: Row | null, [key, question]: (typeof QUESTIONS)[number]) =>
+    answerInWords(question, (from?.hygiene as Hygiene | undefined)?.[key], language);
+  const cells = [
+    ...Object.entries(COLUMNS).map(([name, label]) => ({
+      label,
+      now: action === "update" || !namedBy.includes(name) ? say(name, row) : "",
+      was: say(name, before),
+      changed: JSON.stringify(before?.[name]) !== JSON.stringify(after?.[name]) && label.kind !== "hygiene",
+    })),
+    ...QUESTIONS.map((question) => {
+      const [now, was] = [answer(row, question), answer(before, question)];
+      return { label: question[1], now, was, changed: now !== was };
+    }),
+  ];
+  const values = cells
+    .filter(({ now, changed }) => (action === "update" ? changed : now))
+    .map(({ label, now, was }) => ({
+      label: label[language],
+      value: now || "—",
+      was: action === "update" ? was || "—" : undefined,
+    }));
   return { sentence, values };
 }

@@ -1,7 +1,20 @@
 // How the change log words each table and column. A test holds this to the database's own catalogue.
-import { AGE_CLASS_NAMES, MEAT_USE_NAMES, METHOD_NAMES, SEX_NAMES, SPECIES_NAMES, STATUS_NAMES } from "../animals";
+import {
+  AGE_CLASS_NAMES,
+  MEAT_USE_NAMES,
+  METHOD_NAMES,
+  PURPOSE_NAMES,
+  SEX_NAMES,
+  SPECIES_NAMES,
+  STATUS_NAMES,
+} from "../animals";
+import { DOCUMENT_NAMES } from "../documents/content";
+import { PROCESS_NAMES, STORAGE_NAMES } from "../lots";
+import { PAYMENT_METHOD_NAMES } from "../payments";
 import { ROLE_NAMES } from "../roles";
+import { CONDITION_NAMES, INSPECTION_NAMES, RESTRICTION_NAMES, RESULT_NAMES, TEST_NAMES } from "../safety";
 import type { Wording } from "../wording";
+import { ACCOUNT_TYPE_NAMES } from "../zengin";
 
 export type Kind =
   | "text"
@@ -14,6 +27,9 @@ export type Kind =
   | "record"
   | "count"
   | "adjustments"
+  | "degrees"
+  | "list"
+  | "hygiene"
   | Record<string, Wording>;
 
 export interface TableWords extends Wording {
@@ -39,6 +55,15 @@ export const TABLES: Record<string, TableWords> = {
   purchases: table("the purchase", "買取", "capture_id"),
   part_weights: table("the purchased part", "買取部位", "capture_id", "part_type_id"),
   butcherings: table("the butchering", "解体", "capture_id"),
+  butchered_parts: table("the butchered part", "解体部位", "capture_id", "part_type_id"),
+  restrictions: table("the safety measure", "衛生上の措置", "capture_id", "kind"),
+  shipments: table("the shipment", "出荷", "lot_id", "buyer_name"),
+  payments: table("the payment", "支払い", "hunter_id", "paid_on"),
+  bank_accounts: table("the bank account", "振込口座", "hunter_id"),
+  transfer_files: table("the transfer file", "振込ファイル", "month"),
+  documents: table("the document", "書類", "number"),
+  document_items: table("the document's delivery", "書類の対象個体", "document_id", "capture_id"),
+  receipt_lines: table("the receipt's line", "領収書の明細", "document_id", "capture_id"),
   lots: table("the lot", "ロット", "number"),
   lot_sources: table("the lot's source", "ロットの原料", "lot_id", "capture_id"),
 };
@@ -86,7 +111,7 @@ export const COLUMNS: Record<string, Wording & { kind: Kind }> = {
   place_name: column("Place name", "場所の名前"),
   lat: column("Latitude", "緯度"),
   lng: column("Longitude", "経度"),
-  method: column("Method", "方法", METHOD_NAMES),
+  method: column("Method", "方法", { ...METHOD_NAMES, ...PAYMENT_METHOD_NAMES }),
   sex: column("Sex", "性別", SEX_NAMES),
   age_class: column("Age class", "年齢区分", AGE_CLASS_NAMES),
   estimated_grams: column("Estimated weight", "推定体重", "grams"),
@@ -115,21 +140,97 @@ export const COLUMNS: Record<string, Wording & { kind: Kind }> = {
   lot_id: column("Lot", "ロット", "record"),
   product_name: column("Product", "商品名"),
   produced_on: column("Produced on", "加工日", "day"),
+  used_grams: column("Used in lots", "ロットに使用", "grams"),
+  condemned_grams: column("Condemned", "廃棄量", "grams"),
+  process: column("Process", "加工方法", PROCESS_NAMES),
+  expires_on: column("Expiry date", "期限", "day"),
+  storage: column("Storage", "保存方法", STORAGE_NAMES),
+  metal_detected: column("Metal detection done", "金属探知済み", "flag"),
+  shipped_grams: column("Shipped", "出荷量", "grams"),
+  buyer_name: column("Buyer", "出荷先"),
+  buyer_contact: column("Contact", "連絡先"),
+  shipped_on: column("Shipped on", "出荷日", "day"),
+
+  hunter_id: column("Hunter", "捕獲者", "record"),
+  yen: column("Amount", "金額", "yen"),
+  paid_on: column("Paid on", "支払日", "day"),
+  capture_ids: column("Deliveries named", "指定した搬入の数", "count"),
+  note: column("Note", "メモ"),
+  bank_code: column("Bank code", "金融機関コード"),
+  bank_name: column("Bank", "金融機関名"),
+  branch_code: column("Branch code", "支店コード"),
+  branch_name: column("Branch", "支店名"),
+  account_type: column("Account type", "預金種目", ACCOUNT_TYPE_NAMES),
+  account_number: column("Account number", "口座番号"),
+  holder: column("Account holder", "口座名義"),
+  client_code: column("Client code", "委託者コード"),
+  month: column("Month", "対象月"),
+  pay_on: column("Transfer date", "振込指定日", "day"),
+  state: column("State", "状態", {
+    live: { en: "In force", ja: "有効" },
+    superseded: { en: "Superseded", ja: "差し替え済み" },
+    deleted: { en: "Deleted", ja: "削除済み" },
+    open: { en: "Not yet paid", ja: "未処理" },
+    paid: { en: "Paid", ja: "振込済み" },
+    cancelled: { en: "Cancelled", ja: "取り消し" },
+  }),
+  type: column("Type", "種類", DOCUMENT_NAMES),
+  document_id: column("Document", "書類", "record"),
+  period_from: column("Period from", "対象期間の開始", "day"),
+  period_to: column("Period to", "対象期間の終了", "day"),
+  file_key: column("File stored", "ファイル保存済み", "flag"),
+  outdated: column("Outdated", "要再発行", "flag"),
+  supersedes: column("Replaces", "差し替え元", "record"),
+  confirmation: column("Confirmed", "確認", {
+    hunter: { en: "By the hunter", ja: "捕獲者が確認" },
+    silence: { en: "By silence", ja: "期限の経過" },
+  }),
+  live: column("In force", "有効", "flag"),
+  rounding_yen: column("Rounding", "端数調整", "yen"),
+
+  municipalities: column("Municipalities", "市町村の一覧", "list"),
+  municipality: column("Municipality", "市町村"),
+  purpose: column("Purpose", "捕獲区分", PURPOSE_NAMES),
+  mesh_code: column("Mesh code", "メッシュ番号"),
+  hygiene: column("Hygiene record", "衛生記録", "hygiene"),
+  condition: column("Safety status", "衛生上の状態", CONDITION_NAMES),
+  tag_number: column("Tag", "タグ番号"),
+  temperature_tenths: column("Temperature", "温度", "degrees"),
+  inspection: column("Inspection", "受入時の確認", INSPECTION_NAMES),
+  kind: column("Kind", "種類", RESTRICTION_NAMES),
+  reason: column("Reason", "理由"),
+  test: column("Test", "検査", TEST_NAMES),
+  recall: column("Recall", "回収", "flag"),
+  result: column("Result", "検査結果", RESULT_NAMES),
+  closing_note: column("Note", "解除時のメモ"),
+  closed_at: column("Closed at", "解除日時", "instant"),
 };
 
-/** Bookkeeping, copies of what another column says, and who did it, which the sentence already tells. */
-export const isUnspoken = (name: string) =>
-  name.endsWith("_by") ||
-  [
-    "id",
-    "org_id",
-    "hunter_id",
-    "revision",
-    "created_at",
-    "updated_at",
-    "saved_order",
-    "version_id",
-    "purchase_id",
-    "received_on",
-    "file_key",
-  ].includes(name);
+const BOOKKEEPING = [
+  "id",
+  "org_id",
+  "content",
+  "payment_id",
+  "version_id",
+  "purchase_id",
+  "revision",
+  "created_at",
+  "updated_at",
+  "saved_order",
+  "public_code",
+];
+const DERIVED = [
+  "received_on",
+  "left_grams",
+  "mesh_override",
+  "from_stock",
+  "placed_at",
+  "qualified",
+  "first_day",
+  "last_day",
+  "issued_at",
+  "confirmed_at",
+];
+
+/** What would add nothing to the sentence, which already tells who did it and when. */
+export const isUnspoken = (name: string) => /_(by|key)$/.test(name) || [...BOOKKEEPING, ...DERIVED].includes(name);

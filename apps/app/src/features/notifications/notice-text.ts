@@ -10,6 +10,8 @@ export const noticeText = defineText<Record<NoticeKind, (facts: Notification["fa
     received: () => "Your animal was received",
     priced: ({ totalYen }) => `Priced at ${yen(totalYen)}`,
     priceChanged: ({ previousTotalYen, totalYen }) => `Price changed: ${yen(previousTotalYen)} → ${yen(totalYen)}`,
+    refused: ({ reason }) => `Your animal was refused: ${reason}`,
+    documentIssued: ({ documentNumber }) => `Document ${documentNumber} was issued`,
     receptionDeleted: () => "The reception was cancelled",
     purchaseDeleted: ({ previousTotalYen }) => `The purchase of ${yen(previousTotalYen)} was cancelled`,
   },
@@ -18,6 +20,8 @@ export const noticeText = defineText<Record<NoticeKind, (facts: Notification["fa
     priced: ({ totalYen }) => `買取金額は ${yen(totalYen)} です`,
     priceChanged: ({ previousTotalYen, totalYen }) =>
       `買取金額が変わりました：${yen(previousTotalYen)} → ${yen(totalYen)}`,
+    refused: ({ reason }) => `受入できませんでした：${reason}`,
+    documentIssued: ({ documentNumber }) => `書類 ${documentNumber} が発行されました`,
     receptionDeleted: () => "受入が取り消されました",
     purchaseDeleted: ({ previousTotalYen }) => `${yen(previousTotalYen)} の買取が取り消されました`,
   },

@@ -10,7 +10,7 @@ export interface Limit {
 const WINDOW_MINUTES = 15;
 
 /** Counted in the database, so that all servers share the counts. */
-export function throttle({ pool, derive }: Services, limits: Limit[]) {
+function throttle({ pool, derive }: Services, limits: Limit[]) {
   // People type passwords into the login field, so subjects are stored as keyed hashes.
   const subjects = limits.map(({ subject }) => derive("throttle", subject));
   return {
@@ -46,4 +46,14 @@ export async function limitGuesses<T>(services: Services, limits: Limit[], guess
   await check();
   if (outcome === undefined) await count();
   return outcome;
+}
+
+/** For a public route where every call counts. Counting comes first, so that a burst cannot slip past the check. */
+export async function limitRate(services: Services, limits: Limit[]) {
+  const { check, count } = throttle(
+    services,
+    limits.map((limit) => ({ ...limit, max: limit.max + 1 })),
+  );
+  await count();
+  await check();
 }

@@ -1,8 +1,6 @@
-import type { Capture, capturesApi } from "@game-meat/contract/captures";
-import type { QueryOf } from "@game-meat/contract/core/route";
-import { addMonths, japanInstant } from "@game-meat/domain/calendar";
-import { jsonPage, jsonRow, jsonRows, load } from "../../db/json";
-import { allOf, type Fragment, sql, type Transaction } from "../../db/sql";
+import type { Capture } from "@game-meat/contract/captures";
+import { jsonRow, jsonRows, load } from "../../db/json";
+import { type Fragment, sql, type Transaction } from "../../db/sql";
 
 // Each of these reads a capture aliased `c`. A list takes the short form; the detail passes in its further columns.
 
@@ -11,7 +9,7 @@ const hunterJson = (more = sql``) =>
 
 const receptionJson = (more = sql``) =>
   jsonRow(sql`
-    select r.id, r.revision, r.received_at as "receivedAt", r.carcass_grams as "carcassGrams" ${more}
+    select r.id, r.revision, r.received_at as "receivedAt", r.carcass_grams as "carcassGrams", r.tag_number as "tagNumber" ${more}
     from receptions r where r.capture_id = c.id`);
 
 const purchaseJson = (more = sql``) =>
@@ -21,11 +19,12 @@ const purchaseJson = (more = sql``) =>
 
 const butcheringJson = (more = sql``) =>
   jsonRow(sql`
-    select b.id, b.revision, yield_pct(b.meat_grams, r.carcass_grams) as "yieldPct" ${more}
+    select b.id, b.revision, yield_pct(b.meat_grams, r.carcass_grams) as "yieldPct", b.left_grams as "leftGrams" ${more}
     from butcherings b join receptions r using (capture_id) where b.capture_id = c.id`);
 
 const ownColumns = () => sql`
-  c.id, c.code, c.status, c.species, c.species_other as "speciesOther", c.captured_at as "capturedAt", c.place_name as "placeName"`;
+  c.id, c.code, c.status, c.condition, c.species, c.species_other as "speciesOther", c.captured_at as "capturedAt",
+  c.place_name as "placeName", c.mesh_code as "meshCode"`;
 
 /** The status says which stages exist, which spares looking for the others. */
 export const captureSummaryColumns = () => sql`
@@ -42,13 +41,35 @@ const purchaseDetail = () => sql`,
     select t.id as "partTypeId", t.name, t.whole_carcass as "wholeCarcass", w.grams, w.yen_per_kg as "yenPerKg", w.line_yen as "lineYen"
     from part_weights w join part_types t on t.id = w.part_type_id where w.purchase_id = p.id order by t.sort_order`)} as parts`;
 
-export const captureColumns = () => sql`
+const receptionDetail = () => sql`,
+  r.temp_note as "tempNote", r.temperature_tenths as "temperatureTenths", r.inspection, staff_name(r.received_by) as "receivedBy"`;
+
+const butcheringDetail = () => sql`,
+  b.done_at as "doneAt", staff_name(b.done_by) as "doneBy", b.meat_grams as "meatGrams", b.loss_grams as "lossGrams", b.used_grams as "usedGrams",
+  ${jsonRows(sql`
+    select t.id as "partTypeId", t.name, w.grams
+    from butchered_parts w join part_types t on t.id = w.part_type_id where w.capture_id = c.id order by t.sort_order`)} as parts`;
+
+const restrictionsJson = () =>
+  jsonRows(sql`
+    select id, kind, reason, test, grams, result, closing_note as "closingNote", placed_at as "placedAt",
+      staff_name(placed_by) as "placedBy", closed_at as "closedAt", staff_name(closed_by) as "closedBy"
+    from restrictions where capture_id = c.id order by placed_at, kind desc`);
+
+const ownDetail = () => sql`
   ${ownColumns()}, c.revision, c.lat, c.lng, c.method, c.sex, c.age_class as "ageClass", c.estimated_grams as "estimatedGrams",
-  c.notes, c.photo_ids as "photoIds",
-  ${hunterJson(sql`, u.phone`)} as hunter,
-  ${receptionJson(sql`, r.temp_note as "tempNote", staff_name(r.received_by) as "receivedBy"`)} as reception,
-  ${purchaseJson(purchaseDetail())} as purchase,
-  ${butcheringJson(sql`, b.done_at as "doneAt", staff_name(b.done_by) as "doneBy"`)} as butchering`;
+  c.notes, c.photo_ids as "photoIds", c.municipality, c.purpose, c.mesh_override as "meshOverride", c.hygiene,
+  ${hunterJson(sql`, u.phone`)} as hunter`;
+
+export const captureColumns = () => sql`
+  ${ownDetail()}, ${receptionJson(receptionDetail())} as reception, ${purchaseJson(purchaseDetail())} as purchase,
+  ${butcheringJson(butcheringDetail())} as butchering, ${restrictionsJson()} as restrictions`;
+
+/** A capture that was made a moment ago has no stages to look for. */
+export const newCaptureJson = (code: string) =>
+  jsonRow(sql`
+    select ${ownDetail()}, null as reception, null as purchase, null as butchering, '[]'::json as restrictions
+    from captures c where c.code = ${code}`);
 
 export const captureJsonWhere = (condition: Fragment) =>
   jsonRow(sql`select ${captureColumns()} from captures c where ${condition}`);
@@ -62,26 +83,3 @@ export async function lockCapture(tx: Transaction, id: string) {
   await tx`select from captures where id = ${id} for no key update`;
   return loadCapture(tx, id);
 }
-
-const startOf = (month: string) => japanInstant(`${month}-01`);
-
-export const capturePageJson = (query: QueryOf<typeof capturesApi.list>) => {
-  const { status, species, month, hunterId, rankId, receivedFrom, receivedTo } = query;
-  const receivedWithin = allOf(
-    receivedFrom && sql`received_on >= ${receivedFrom}`,
-    receivedTo && sql`received_on <= ${receivedTo}`,
-  );
-  return jsonPage(query, {
-    select: captureSummaryColumns(),
-    from: sql`captures c`,
-    where: allOf(
-      status && sql`c.status = ${status}`,
-      species && sql`c.species = ${species}`,
-      month && sql`c.captured_at >= ${startOf(month)} and c.captured_at < ${startOf(addMonths(month, 1))}`,
-      hunterId && sql`c.hunter_id = ${hunterId}`,
-      rankId && sql`c.id in (select capture_id from purchases where rank_id = ${rankId})`,
-      (receivedFrom || receivedTo) && sql`c.id in (select capture_id from receptions where ${receivedWithin})`,
-    ),
-    orderBy: [sql`c.captured_at`, sql`c.id`],
-  });
-};

@@ -6,7 +6,8 @@ import { columns, sql } from "../../db/sql";
 import { implement } from "../../http/handlers";
 import { approveDeletion } from "./deletion";
 import { habitsJson } from "./habits";
-import { captureJson, captureJsonWhere, capturePageJson, loadCapture, lockCapture } from "./queries";
+import { capturePageJson } from "./list";
+import { captureJson, loadCapture, lockCapture, newCaptureJson } from "./queries";
 
 export const captureRoutes = implement(capturesApi, {
   list: ({ query, db }) => db.read(capturePageJson(query)),
@@ -19,10 +20,7 @@ export const captureRoutes = implement(capturesApi, {
     const hunterId = body.hunterId ?? (actor.role === "hunter" ? actor.userId : undefined);
     if (!hunterId) throw captureRefusals.unknown_hunter();
     const code = body.code ?? codeFromBytes(randomBytes(CODE_ENTROPY_BYTES));
-    return db.write(
-      [sql`insert into captures ${columns({ ...body, hunterId, code })}`],
-      captureJsonWhere(sql`c.code = ${code}`),
-    );
+    return db.write([sql`insert into captures ${columns({ ...body, hunterId, code })}`], newCaptureJson(code));
   },
 
   update: ({ params: { id }, body, db }) =>

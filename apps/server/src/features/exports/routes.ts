@@ -1,4 +1,90 @@
-import { exportsApi } from "@game-meat/contract/exports";
+import { Readable } from "node:stream";
+import { documentRefusals } from "@game-meat/contract/documents";
+import { exportsApi, type SheetFormat, type SheetName, sheetRoutes } from "@game-meat/contract/exports";
+import { yearPeriod } from "@game-meat/domain/calendar";
+import { jsonRows } from "../../db/json";
+import { sql } from "../../db/sql";
+import { zipOf } from "../../files/zip";
 import { implement } from "../../http/handlers";
+import { mergePdfs } from "../../pdf/read";
+import { pdfDownload, renderPdf } from "../../pdf/render";
+import { pdfOf } from "../documents/files";
+import { loadOrganization } from "../organization/queries";
+import { analysisSheet, paymentsSheet, purchasesSheet } from "./money-sheets";
+import { SPREADSHEET_WRITERS } from "./spreadsheet";
+import { yearlyStatement } from "./statement";
+import {
+  capturesSheet,
+  deliveryConfirmation,
+  type ReportedCapture,
+  receivedByHunterJson,
+  surveySheet,
+} from "./town-reports";
 
-export const exportRoutes = implement(exportsApi, {});
+const SHEETS = {
+  purchases: purchasesSheet,
+  payments: paymentsSheet,
+  analysis: analysisSheet,
+  captures: capturesSheet,
+  survey: surveySheet,
+};
+
+export const spreadsheetRoutes = (Object.keys(SHEETS) as SheetName[]).flatMap((name) =>
+  (["csv", "xlsx"] satisfies SheetFormat[]).flatMap((format) =>
+    implement(
+      { download: sheetRoutes[name][format] },
+      {
+        async download({ query, db, request, language: asked }) {
+          // Read before the stream starts, while a lost account can still be answered with a refusal.
+          const organization = await loadOrganization(db);
+          const language = /^(ja|en)/.test(request.headers["accept-language"] ?? "") ? asked : organization.language;
+          const content = Readable.from(SPREADSHEET_WRITERS[format](SHEETS[name]({ db, language }, query)), {
+            objectMode: false,
+          });
+          return { content, fileName: `${name}_${query.from}_${query.to}.${format}` };
+        },
+      },
+    ),
+  ),
+);
+
+export const exportRoutes = implement(exportsApi, {
+  async deliveryConfirmations({ query, db }) {
+    const [captures, organization] = await Promise.all([
+      db.load<ReportedCapture[]>(receivedByHunterJson(query, query.hunterId)),
+      loadOrganization(db),
+    ]);
+    if (captures.length === 0) throw documentRefusals.empty_period();
+    const hunters = [...new Set(captures.map(({ hunterId }) => hunterId))];
+    const content = await mergePdfs(hunters, (id) =>
+      renderPdf(
+        deliveryConfirmation(
+          captures.filter(({ hunterId }) => hunterId === id),
+          organization,
+        ),
+      ),
+    );
+    return { content, fileName: `delivery-confirmations_${query.from}_${query.to}.pdf` };
+  },
+
+  statement: async ({ params, query, db }) => pdfDownload(await yearlyStatement(db, params.id, query.year)),
+
+  async yearArchive({ params: { id }, query: { year }, db, services }) {
+    const statement = await yearlyStatement(db, id, year);
+    const { from, to } = yearPeriod(year);
+    const documents = await db.load<{ id: string; number: string; state: string }[]>(
+      jsonRows(
+        sql`select id, number, state from documents where hunter_id = ${id} and state <> 'deleted' and last_day >= ${from} and first_day <= ${to} order by number`,
+      ),
+    );
+    async function* entries() {
+      yield { name: `${statement.title}.pdf`, content: [await renderPdf(statement)] };
+      for (const document of documents)
+        yield {
+          name: `${document.state === "live" ? "" : "superseded/"}${document.number}.pdf`,
+          content: [await pdfOf(services, document.id)],
+        };
+    }
+    return { content: Readable.from(zipOf(entries()), { objectMode: false }), fileName: `documents-${year}.zip` };
+  },
+});

@@ -10,7 +10,7 @@ export const historyRoutes = implement(historyApi, {
     return db.read(
       jsonList(sql`
         select to_char(${group}, ${format}) as period, ${totalColumns()}
-        from ${deliveries(allOf(hunterId && sql`r.hunter_id = ${hunterId}`))}
+        from ${deliveries(allOf(hunterId && sql`hunter_id = ${hunterId}`))}
         group by ${group} order by ${group} desc`),
     );
   },

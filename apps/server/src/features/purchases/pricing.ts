@@ -51,7 +51,7 @@ export async function priceGrading(
 }
 
 /** Nothing is saved at a total other than the one that the person confirmed. */
-export function requireTotal({ totalYen }: Quote, expected: Yen | undefined) {
+export function requireTotal({ totalYen }: { totalYen: Yen }, expected: Yen | undefined) {
   if (expected !== undefined && expected !== totalYen)
     throw purchaseRefusals.total_changed({ totalYen, total: formatYen(totalYen) });
 }

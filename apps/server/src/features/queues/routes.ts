@@ -11,7 +11,8 @@ const queueJson = (animals: Fragment, order: Fragment) =>
     select (select count(*) from ${animals}),
       ${jsonRows(sql`select ${captureSummaryColumns()} from ${animals} order by ${order} limit 10`)} as items`);
 
-const waitingAt = (status: Status) => queueJson(sql`captures c where c.status = ${status}`, sql`c.captured_at, c.id`);
+const waitingAt = (status: Status) =>
+  queueJson(sql`captures c where c.status = ${status} and c.condition is null`, sql`c.captured_at, c.id`);
 
 const receivedToday = () =>
   queueJson(
@@ -24,6 +25,7 @@ export const queueRoutes = implement(queuesApi, {
     db.read(
       jsonRow(sql`
         select ${receivedToday()} as "receivedToday", ${waitingAt("received")} as "awaitingGrading",
-          ${waitingAt("graded")} as "awaitingButchering"`),
+          ${waitingAt("graded")} as "awaitingButchering",
+          ${queueJson(sql`captures c where c.condition = 'held'`, sql`c.captured_at, c.id`)} as "onHold"`),
     ),
 });

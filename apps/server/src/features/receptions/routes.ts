@@ -1,10 +1,10 @@
 import { commonRefusals } from "@game-meat/contract/core/common-refusals";
 import { receptionRefusals, receptionsApi } from "@game-meat/contract/receptions";
 import { requireRevision } from "../../db/revisions";
-import { columns, found, type Transaction } from "../../db/sql";
+import { columns, found, sql, type Transaction } from "../../db/sql";
 import { implement } from "../../http/handlers";
 import { approveDeletion } from "../captures/deletion";
-import { loadCapture, lockCapture } from "../captures/queries";
+import { captureJsonWhere, loadCapture, lockCapture } from "../captures/queries";
 import { rowSender } from "../notifications/push-sender";
 import { priceGrading, requireTotal } from "../purchases/pricing";
 import { storePurchase } from "../purchases/store";
@@ -19,6 +19,9 @@ async function findByCode(tx: Transaction, code: string) {
 
 export const receptionRoutes = implement(receptionsApi, {
   lookUp: ({ query, db }) => db.transaction((tx) => findByCode(tx, query.code)),
+
+  byTag: ({ query, db }) =>
+    db.read(captureJsonWhere(sql`c.id = (select capture_id from receptions where tag_number = ${query.number})`)),
 
   create: ({ body: { code, ...reception }, db }) =>
     db.transaction(async (tx) => {

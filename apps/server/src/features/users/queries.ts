@@ -1,7 +1,7 @@
 import type { QueryOf } from "@game-meat/contract/core/route";
 import type { usersApi } from "@game-meat/contract/users";
 import { jsonPage, jsonRow } from "../../db/json";
-import { allOf, sql } from "../../db/sql";
+import { allOf, type Fragment, sql } from "../../db/sql";
 
 const userColumns = () => sql`
   u.id, u.revision, u.role, u.display_name as "displayName", u.kana, u.login_id as "loginId", u.email, u.phone, u.address,
@@ -14,6 +14,9 @@ export const userJson = (id: string) => jsonRow(sql`select ${userColumns()} from
 export const personMatches = (search: string) =>
   sql`strpos(search_key(concat_ws('|', u.display_name, u.kana, u.login_id, u.phone)), search_key(${search})) > 0`;
 
+/** Puts user `u` in the order of the syllabary. */
+export const byReading = () => sql`search_key(coalesce(nullif(u.kana, ''), u.display_name)) collate "C"`;
+
 export const userPageJson = ({ group, search, active, ...page }: QueryOf<typeof usersApi.list>) =>
   jsonPage(page, {
     select: userColumns(),
@@ -23,6 +26,9 @@ export const userPageJson = ({ group, search, active, ...page }: QueryOf<typeof 
       search && personMatches(search),
       active !== undefined && sql`u.active = ${active}`,
     ),
-    orderBy: [sql`search_key(coalesce(nullif(u.kana, ''), u.display_name)) collate "C"`, sql`u.id`],
+    orderBy: [byReading(), sql`u.id`],
     ascending: true,
   });
+
+export const personJson = (id: Fragment) =>
+  jsonRow(sql`select person.id, person.display_name as "displayName" from users person where person.id = ${id}`);

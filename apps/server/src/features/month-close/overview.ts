@@ -1,0 +1,68 @@
+import type { MonthRow, TransferFile } from "@game-meat/contract/month-close";
+import { type Month, monthPeriod } from "@game-meat/domain/calendar";
+import { sum } from "@game-meat/domain/units";
+import type { BankAccount } from "@game-meat/domain/zengin";
+import { jsonRow, jsonRows, load } from "../../db/json";
+import { type Fragment, sql, type Transaction } from "../../db/sql";
+import { deliveries } from "../history/totals";
+import { accountJson } from "../payments/bank-accounts";
+import { balanceOf, loadLedger } from "../payments/ledger";
+import { byReading, personJson } from "../users/queries";
+
+export const transferFileJson = (condition: Fragment) =>
+  jsonRow(sql`
+    select id, month, pay_on as "payOn", jsonb_array_length(content -> 'transfers') as count, total_yen as "totalYen", state
+    from transfer_files where ${condition}`);
+
+type Row = Omit<MonthRow, "bankProblem"> & { account: BankAccount | null; paysLater: boolean };
+
+/** Payments go to the oldest deliveries, so what is due up to a day is a matter of sums, unless one names a later delivery. */
+function rowsJson(month: Month) {
+  const { from, to } = monthPeriod(month);
+  return jsonRows(sql`
+    select ${personJson(sql`u.id`)} as hunter, not has_password(u.id) as "onPaper", ${accountJson(sql`u.id`)} as account,
+      coalesce(m.deliveries, 0) as deliveries, coalesce(m.ungraded, 0) as ungraded, coalesce(m.uninvoiced, 0) as uninvoiced,
+      coalesce(m.outdated, 0) as "outdatedInvoices", coalesce(t.yen, 0) as "totalYen",
+      greatest(coalesce(owed.yen, 0) - coalesce(paid.yen, 0), 0) as "dueYen", coalesce(paid.later, false) as "paysLater"
+    from users u
+    left join (
+      select r.hunter_id, count(*) as deliveries,
+        count(*) filter (where c.status = 'received' and c.condition is distinct from 'condemned') as ungraded,
+        count(*) filter (where c.status <> 'received' and i.document_id is null) as uninvoiced,
+        count(distinct i.document_id) filter (where (select outdated from documents where id = i.document_id)) as outdated
+      from receptions r join captures c on c.id = r.capture_id
+      left join document_items i on i.capture_id = r.capture_id and i.live and i.type = 'invoice'
+      where r.received_on between ${from} and ${to} group by 1
+    ) m using (hunter_id)
+    left join (select hunter_id, sum(total_yen) as yen from ${deliveries(sql`received_on between ${from} and ${to}`)} group by 1) t using (hunter_id)
+    left join (
+      select hunter_id, sum(yen) as yen
+      from (
+        select hunter_id, capture_id, total_yen as yen from purchases
+        union all select hunter_id, capture_id, rounding_yen from document_items where live and rounding_yen <> 0
+      ) charges
+      where capture_id not in (select capture_id from receptions where received_on > ${to}) group by 1
+    ) owed using (hunter_id)
+    left join (
+      select hunter_id, sum(yen) as yen,
+        bool_or(exists (select from unnest(capture_ids) named where named in (select capture_id from receptions where received_on > ${to}))) as later
+      from payments group by 1
+    ) paid using (hunter_id)
+    where u.role = 'hunter' order by ${byReading()}`);
+}
+
+export async function monthOverview(tx: Transaction, month: Month) {
+  const { to } = monthPeriod(month);
+  const rows = await load<Row[]>(tx, rowsJson(month));
+  for (const row of rows.filter(({ paysLater }) => paysLater)) {
+    const { unpaid } = balanceOf(await loadLedger(tx, row.hunter.id));
+    row.dueYen = sum(unpaid.filter(({ receivedOn }) => receivedOn <= to).map(({ dueYen }) => dueYen));
+  }
+  const rest = await load<{ payer: BankAccount | null; openFile: TransferFile | null }>(
+    tx,
+    jsonRow(
+      sql`select ${accountJson(sql`null::uuid`)} as payer, ${transferFileJson(sql`state = 'open'`)} as "openFile"`,
+    ),
+  );
+  return { ...rest, rows: rows.filter((row) => row.deliveries > 0 || row.dueYen > 0) };
+}

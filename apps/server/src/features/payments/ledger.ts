@@ -1,0 +1,51 @@
+import type { Day } from "@game-meat/domain/calendar";
+import { allocate, type Charge, type Paid, type PaymentMethod } from "@game-meat/domain/payments";
+import { sum } from "@game-meat/domain/units";
+import { jsonRow, jsonRows, load } from "../../db/json";
+import { sql, type Transaction } from "../../db/sql";
+
+/** All that a hunter has been owed and paid, oldest first. */
+export interface Ledger {
+  charges: (Charge & { receivedOn: Day })[];
+  payments: (Paid & { paidOn: Day; method: PaymentMethod })[];
+  roundingYen: number;
+  awaitingTransferYen: number;
+}
+
+const roundings = (hunterId: string) =>
+  sql`document_items i where i.hunter_id = ${hunterId} and i.live and i.rounding_yen <> 0`;
+
+export const ledgerJson = (hunterId: string) =>
+  jsonRow(sql`
+    select
+      ${jsonRows(sql`
+        select p.capture_id as "captureId", r.received_on as "receivedOn", p.total_yen + coalesce(i.rounding_yen, 0) as yen
+        from purchases p join receptions r using (capture_id, hunter_id) left join (select * from ${roundings(hunterId)}) i using (capture_id)
+        where p.hunter_id = ${hunterId} order by r.received_at, r.tag_number`)} as charges,
+      ${jsonRows(sql`
+        select id, yen, capture_ids as "captureIds", paid_on as "paidOn", method
+        from payments where hunter_id = ${hunterId} order by created_at, id`)} as payments,
+      (select coalesce(sum(i.rounding_yen), 0) from ${roundings(hunterId)}) as "roundingYen",
+      awaiting_transfer_yen(u.id) as "awaitingTransferYen"
+    from users u where u.hunter_id = ${hunterId}`);
+
+export const loadLedger = (tx: Transaction, hunterId: string) => load<Ledger>(tx, ledgerJson(hunterId));
+
+/** Payments, documents and transfer files of one processor take turns, so that none is decided on a stale balance. */
+export const lockMoney = (tx: Transaction) => tx`select pg_advisory_xact_lock(hashtextextended(actor_org()::text, 0))`;
+
+export function balanceOf({ charges, payments, roundingYen, awaitingTransferYen }: Ledger) {
+  const { due } = allocate(charges, payments);
+  const [owedYen, paidYen] = [sum(charges.map(({ yen }) => yen)), sum(payments.map(({ yen }) => yen))];
+  const unpaid = charges
+    .map(({ captureId, receivedOn }) => ({ captureId, receivedOn, dueYen: due.get(captureId) ?? 0 }))
+    .filter(({ dueYen }) => dueYen > 0);
+  return {
+    dueYen: owedYen - paidYen,
+    purchasesYen: owedYen - roundingYen,
+    roundingYen,
+    paidYen,
+    awaitingTransferYen,
+    unpaid,
+  };
+}

@@ -1,0 +1,52 @@
+import type { Capture } from "@game-meat/contract/captures";
+import { captureRefusals } from "@game-meat/contract/captures";
+import type { Organization } from "@game-meat/contract/organization";
+import { RESTRICTION_NAMES, type RestrictionKind, type Test } from "@game-meat/domain/safety";
+import type { Grams, Yen } from "@game-meat/domain/units";
+import { load } from "../../db/json";
+import { columns, type Transaction } from "../../db/sql";
+import { organizationJson } from "../organization/queries";
+import { priceGrading } from "../purchases/pricing";
+import { storePurchase } from "../purchases/store";
+
+interface NewRestriction {
+  kind: RestrictionKind;
+  reason: string;
+  test?: Test;
+  grams?: Grams;
+  fromStock?: boolean;
+  recall?: boolean;
+}
+
+export const restrict = (
+  tx: Transaction,
+  { id, hunter }: { id: string; hunter: { id: string } },
+  restriction: NewRestriction,
+) => tx`insert into restrictions ${columns({ ...restriction, captureId: id, hunterId: hunter.id })}`;
+
+/** What goes unpaid becomes a named deduction, so the hunter is told and documents show why. */
+export async function condemn(
+  tx: Transaction,
+  capture: Capture,
+  { reason, grams, deductYen }: { reason: string; grams?: Grams; deductYen?: Yen },
+) {
+  const { reception, purchase, butchering } = capture;
+  if (!reception) throw captureRefusals.stage_not_reached();
+  await restrict(tx, capture, {
+    kind: "condemnation",
+    reason,
+    grams,
+    fromStock: grams !== undefined && butchering !== null,
+  });
+  if (!deductYen) return;
+  if (!purchase) throw captureRefusals.stage_not_reached();
+
+  const { language } = await load<Organization>(tx, organizationJson());
+  const adjustments = [...purchase.adjustments, { label: RESTRICTION_NAMES.condemnation[language], yen: -deductYen }];
+  await storePurchase(
+    tx,
+    capture,
+    await priceGrading(tx, capture, reception, { ...purchase, adjustments }),
+    purchase.gradedAt,
+  );
+}

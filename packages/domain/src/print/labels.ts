@@ -1,0 +1,135 @@
+import { type MeatUse, type Species, speciesName } from "../animals";
+import { type Day, formatDay, formatInstant, type Instant } from "../calendar";
+import { formatCode } from "../codes";
+import { PROCESS_NAMES, type Process, STORAGE_NAMES, type Storage } from "../lots";
+import { tagPayload } from "../safety";
+import { formatKg, type Grams } from "../units";
+import type { Language } from "../wording";
+import { html } from "./html";
+import { A4, facts, inGroups, printable, qrCode } from "./paper";
+
+const WORDS = {
+  ja: {
+    labels: "ラベル",
+    species: "獣種",
+    origin: "産地",
+    weight: "内容量",
+    process: "加工方法",
+    producedOn: "加工日",
+    expiresOn: "期限",
+    storage: "保存方法",
+    processor: "加工者",
+    metal: "金属探知済み",
+    food: "加熱用",
+    petFood: "ペット用・食用不可",
+    japan: "国産",
+    tag: "個体タグ",
+    receivedAt: "受入",
+    carcass: "と体",
+  },
+  en: {
+    labels: "Labels",
+    species: "Species",
+    origin: "Origin",
+    weight: "Net weight",
+    process: "Process",
+    producedOn: "Processed",
+    expiresOn: "Use by",
+    storage: "Storage",
+    processor: "Processor",
+    metal: "Metal detection done",
+    food: "Cook through",
+    petFood: "Pet food only",
+    japan: "Japan",
+    tag: "Tag",
+    receivedAt: "Received",
+    carcass: "Carcass",
+  },
+};
+
+const ROLL = { widthMm: 100, heightMm: 62, marginMm: 0, numbered: false };
+
+const STYLES = `
+.label { display: flex; gap: 1mm; padding: 3mm; font-size: 6.5pt; line-height: 1.25; }
+.label th, .label td { padding: 0.35mm 1mm; background: none; font-size: 6.5pt; }
+.words { flex: 1; min-width: 0; }
+.side { width: 27mm; text-align: center; }
+.product { font-size: 10pt; font-weight: 700; }
+.warning { border: 1px solid #111; margin-bottom: 1mm; font-size: 8.5pt; font-weight: 700; }
+.sheet { display: flex; flex-wrap: wrap; }
+.sheet .label { width: 50%; height: 74mm; padding: 6mm 7mm; }`;
+
+export interface Label {
+  productName: string;
+  number: string;
+  use: MeatUse;
+  grams: Grams;
+  process: Process;
+  producedOn: Day;
+  expiresOn: Day;
+  storage: Storage;
+  animals: { species: Species; speciesOther: string | null; municipality: string | null }[];
+  processor: { name: string; address: string };
+  url: string;
+}
+
+const MOST_NAMES = 3;
+
+export function lotLabels(lot: Label, paper: "a4" | "roll", count: number, language: Language) {
+  const t = WORDS[language];
+  const towns = [...new Set(lot.animals.map(({ municipality }) => municipality))];
+  const label = html`<div class="label">
+    <div class="words">
+      <div class="product">${lot.productName}</div>
+      ${facts(
+        [
+          [t.species, [...new Set(lot.animals.map((animal) => speciesName(animal, language)))].join("・")],
+          // A list that left a town out would be untrue, so an incomplete or long one gives way to the country.
+          [t.origin, towns.includes(null) || towns.length > MOST_NAMES ? t.japan : towns.join("・")],
+          [t.weight, formatKg(lot.grams)],
+          [t.process, PROCESS_NAMES[lot.process][language]],
+          [t.producedOn, formatDay(lot.producedOn, language)],
+          [t.expiresOn, formatDay(lot.expiresOn, language)],
+          [t.storage, STORAGE_NAMES[lot.storage][language]],
+          [t.processor, `${lot.processor.name} ${lot.processor.address}`],
+        ],
+        26,
+      )}
+    </div>
+    <div class="side">
+      ${!(lot.use === "food" && lot.process === "cooked") && html`<div class="warning">${t[lot.use]}</div>`}
+      ${qrCode(lot.url, 27)}<div class="strong">${lot.number}</div><div>${t.metal}</div>
+    </div>
+  </div>`;
+
+  const labels = Array.from({ length: count }, () => label);
+  const pages =
+    paper === "a4"
+      ? inGroups(labels, 8).map((eight) => html`<div class="page sheet">${eight}</div>`)
+      : labels.map((one) => html`<div class="page">${one}</div>`);
+  return printable(`${t.labels} ${lot.number}`, language, pages, {
+    sheet: paper === "a4" ? { ...A4, marginMm: 0, numbered: false } : ROLL,
+    styles: STYLES,
+  });
+}
+
+interface Tagged {
+  code: string;
+  species: Species;
+  speciesOther: string | null;
+  reception: { tagNumber: number; receivedAt: Instant; carcassGrams: Grams };
+}
+
+export function animalTag({ reception, ...animal }: Tagged, language: Language) {
+  const t = WORDS[language];
+  const tag = html`<div class="label" style="align-items:center;font-size:10pt;padding-top:8mm">
+    <div class="words">
+      <div class="strong" style="font-size:40pt;line-height:1.1">${reception.tagNumber}</div>
+      <div class="product">${speciesName(animal, language)} · ${t.carcass} ${formatKg(reception.carcassGrams)}</div>
+      <div class="small">${t.receivedAt} ${formatInstant(reception.receivedAt, language)}</div>
+      <div>${formatCode(animal.code)}</div>
+    </div>
+    ${qrCode(tagPayload(animal.code), 42)}
+  </div>`;
+  return printable(`${t.tag} ${reception.tagNumber}`, language, tag, { sheet: ROLL, styles: STYLES });
+}
