@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { FreshData } from "./api/fresh-data";
 import { restoreSession, useSession } from "./api/session";
+import { CrashBoundary } from "./features/monitoring/crash-boundary";
 import { NoticeToasts } from "./features/notifications/notice-toasts";
 import { commonText } from "./i18n/common-text";
 import { currentLanguage, restoreLanguage, useLanguage } from "./i18n/language";
@@ -52,7 +53,7 @@ export function App() {
     <SafeAreaProvider>
       <StatusBar style="auto" />
       <FreshData>
-        {restored && <Navigator />}
+        <CrashBoundary>{restored && <Navigator />}</CrashBoundary>
         {user?.role === "hunter" && <NoticeToasts key={user.id} />}
       </FreshData>
       <QuestionHost />

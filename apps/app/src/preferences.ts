@@ -6,6 +6,7 @@ export function preference<T>(name: string, initial: T) {
   const store = createStore(initial);
   void storage.read<T>(name).then((kept) => kept === undefined || store.set(kept));
   return {
+    get: store.get,
     use: store.use,
     set(value: T) {
       store.set(value);

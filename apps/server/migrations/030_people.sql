@@ -84,3 +84,11 @@ begin
 end $$;
 create trigger claim_sign_in_names after insert or update of login_id, email on users
 for each row execute function claim_sign_in_names();
+
+-- Lets an import's preview say what adding each person would: that a name is taken, and not by whom.
+create function taken_sign_in_names(wanted text[]) returns setof text language sql stable security definer set search_path = public, pg_temp
+begin atomic
+  select typed from unnest(wanted) typed join sign_in_names on name = sign_in_key(typed);
+end;
+revoke execute on function taken_sign_in_names from public;
+grant execute on function taken_sign_in_names to gm_admin;

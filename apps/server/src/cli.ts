@@ -1,5 +1,8 @@
 #!/usr/bin/env node
 import { Command } from "commander";
+import { applicationsCommand } from "./cli/applications";
+import { backupCommand, checkCommand, restoreCommand } from "./cli/data";
+import { demoCommand } from "./cli/demo";
 import { orgCommand } from "./cli/org";
 import { serveCommand } from "./cli/serve";
 import { describeFailure } from "./http/errors";
@@ -9,6 +12,11 @@ const program = new Command("game-meat")
   .description("Game Meat Trading")
   .version(VERSION)
   .addCommand(serveCommand)
-  .addCommand(orgCommand);
+  .addCommand(demoCommand)
+  .addCommand(orgCommand)
+  .addCommand(applicationsCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand)
+  .addCommand(checkCommand);
 
 await program.parseAsync().catch((error) => program.error(`game-meat: ${describeFailure(error)}`));

@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from "fastify";
+import { backUpDaily } from "./archive/daily";
 import { asSystem } from "./db/database";
 import { SESSION_IDLE_DAYS } from "./features/auth/sessions";
 import { confirmBySilence, renderMissingFiles } from "./features/documents/chores";
@@ -21,6 +22,7 @@ const chores: ((services: Services) => unknown)[] = [
   sweepExpired,
   confirmBySilence,
   renderMissingFiles,
+  backUpDaily,
   (services) => services.tidy?.(),
 ];
 

@@ -1,8 +1,10 @@
 import { join } from "node:path";
+import type { SignedInUser } from "@game-meat/contract/auth";
 import type { Connection } from "./db/connection";
 import { connectEmbedded } from "./db/embedded/connect";
 import { connectPostgres } from "./db/postgres";
 import { diskStore } from "./files/disk-store";
+import { s3Store } from "./files/s3-store";
 import type { FileStore } from "./files/store";
 import { type Derive, loadKeys } from "./keys";
 import type { Settings } from "./settings";
@@ -12,15 +14,19 @@ export interface Services extends Connection {
   settings: Settings;
   files: FileStore;
   derive: Derive;
+  /** Set by the demo command alone. */
+  demoPeople?: SignedInUser[];
 }
 
 export async function openServices(settings: Settings): Promise<Services> {
   const { databaseUrl, dataDir } = settings;
-  const connection = await (databaseUrl ? connectPostgres(databaseUrl) : connectEmbedded(dataDir));
+  const connection = await (databaseUrl
+    ? connectPostgres(databaseUrl, settings.databaseOwnerUrl)
+    : connectEmbedded(dataDir));
   return {
     ...connection,
     settings,
-    files: diskStore(join(dataDir, "files")),
+    files: settings.s3 ? s3Store(settings.s3) : diskStore(join(dataDir, "files")),
     derive: await loadKeys(connection.pool),
   };
 }

@@ -1,19 +1,42 @@
-import { resolve } from "node:path";
-import { queryInteger } from "@game-meat/contract/core/shapes";
+import { join, resolve } from "node:path";
+import { type Infer, queryInteger } from "@game-meat/contract/core/shapes";
 import { validate } from "@game-meat/contract/core/validate";
 import envPaths from "env-paths";
 
 const environment = {
-  "PORT?": queryInteger(0, 65_535),
+  "PORT?": queryInteger(1, 65_535),
   "HOST?": "string",
   "DATA_DIR?": "string",
   "DATABASE_URL?": "string.url",
   "PUBLIC_URL?": "string.url.http",
+  "DATABASE_OWNER_URL?": "string.url",
+  "TRUST_PROXY?": "string",
+  "LOG_LEVEL?": "'debug' | 'info' | 'warn' | 'error'",
+  "BACKUP_DIR?": "string",
+  "BACKUP_KEEP?": queryInteger(1, 10_000),
+  "S3_ENDPOINT?": "string.url.http",
+  "S3_BUCKET?": "string",
+  "S3_REGION?": "string",
+  "S3_ACCESS_KEY_ID?": "string",
+  "S3_SECRET_ACCESS_KEY?": "string",
   "TILE_URL?": "string.url.http",
   "TILE_CREDIT?": "string",
   "RAYGUN_API_KEY?": "string",
   "RAYGUN_URL?": "string.url.http",
 } as const;
+
+function s3Of(env: Infer<typeof environment>) {
+  const {
+    S3_ENDPOINT: endpoint,
+    S3_BUCKET: bucket,
+    S3_ACCESS_KEY_ID: accessKeyId,
+    S3_SECRET_ACCESS_KEY: secretAccessKey,
+  } = env;
+  if (endpoint && bucket && accessKeyId && secretAccessKey)
+    return { endpoint, bucket, accessKeyId, secretAccessKey, region: env.S3_REGION ?? "us-east-1" };
+  if (endpoint || bucket || accessKeyId || secretAccessKey)
+    throw new Error("S3 needs all of S3_ENDPOINT, S3_BUCKET, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY.");
+}
 
 export function readSettings(variables: NodeJS.ProcessEnv) {
   const given = validate(
@@ -28,10 +51,18 @@ export function readSettings(variables: NodeJS.ProcessEnv) {
     );
   const env = given.value;
   const port = env.PORT ?? 3000;
+  const dataDir = resolve(env.DATA_DIR ?? envPaths("game-meat", { suffix: "" }).data);
   return {
     port,
     host: env.HOST ?? "127.0.0.1",
-    dataDir: resolve(env.DATA_DIR ?? envPaths("game-meat", { suffix: "" }).data),
+    dataDir,
+    databaseOwnerUrl: env.DATABASE_OWNER_URL,
+    // A proxy on this machine is believed about who the client is, and no other unless it is named.
+    trustProxy: env.TRUST_PROXY ?? "loopback",
+    logLevel: env.LOG_LEVEL ?? "info",
+    backupDir: resolve(env.BACKUP_DIR ?? join(dataDir, "backups")),
+    backupsKept: env.BACKUP_KEEP ?? 14,
+    s3: s3Of(env),
     databaseUrl: env.DATABASE_URL,
     tileUrl: env.TILE_URL ?? "https://cyberjapandata.gsi.go.jp/xyz/std/{z}/{x}/{y}.png",
     tileCredit: env.TILE_CREDIT ?? "地理院タイル（国土地理院）",

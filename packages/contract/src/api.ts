@@ -8,6 +8,7 @@ import { captureRefusals, capturesApi } from "./captures";
 import { changeLogApi } from "./change-log";
 import { commonRefusals } from "./core/common-refusals";
 import type { RefusalMaker } from "./core/refusal";
+import { demoApi } from "./demo";
 import { documentRefusals, documentsApi } from "./documents";
 import { exportsApi, sheetsApi } from "./exports";
 import { historyApi } from "./history";
@@ -20,7 +21,6 @@ import { notificationsApi } from "./notifications";
 import { organizationApi } from "./organization";
 import { paymentRefusals, paymentsApi } from "./payments";
 import { photoRefusals, photosApi } from "./photos";
-import { priceImportRefusals, priceImportsApi } from "./price-imports";
 import { priceRefusals, pricesApi } from "./prices";
 import { purchaseRefusals, purchasesApi } from "./purchases";
 import { queuesApi } from "./queues";
@@ -38,6 +38,7 @@ export const api = {
   butchering: butcheringApi,
   captures: capturesApi,
   changeLog: changeLogApi,
+  demo: demoApi,
   documents: documentsApi,
   sheets: sheetsApi,
   exports: exportsApi,
@@ -51,7 +52,6 @@ export const api = {
   organization: organizationApi,
   payments: paymentsApi,
   photos: photosApi,
-  priceImports: priceImportsApi,
   prices: pricesApi,
   purchases: purchasesApi,
   queues: queuesApi,
@@ -73,7 +73,6 @@ export const allRefusals = [
   monthCloseRefusals,
   paymentRefusals,
   photoRefusals,
-  priceImportRefusals,
   priceRefusals,
   purchaseRefusals,
   receptionRefusals,

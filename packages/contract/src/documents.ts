@@ -118,9 +118,17 @@ export const documentsApi = {
     summary: "Read a document, with a time-limited link to its PDF",
     reply: { ...document, fileUrl: "string" },
   }),
+  pdf: route({
+    method: "GET",
+    path: "/documents/:id/file",
+    roles: EVERYONE,
+    summary: "A document's PDF",
+    download: "application/pdf",
+  }),
   preview: route({
     method: "POST",
     path: "/documents/preview",
+    asksOnly: true,
     roles: STAFF,
     summary: "What issuing would give. It stores nothing",
     body: request,
@@ -129,6 +137,7 @@ export const documentsApi = {
   previewPdf: route({
     method: "POST",
     path: "/documents/preview.pdf",
+    asksOnly: true,
     roles: STAFF,
     summary: "The same as a PDF without a number",
     body: request,

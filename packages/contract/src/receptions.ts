@@ -1,17 +1,19 @@
 import { ADMINS, STAFF } from "@game-meat/domain/roles";
 import { INSPECTION_NAMES } from "@game-meat/domain/safety";
 import { MAX_GRAMS } from "@game-meat/domain/units";
-import { capture } from "./captures";
+import { capture, captureSummary } from "./captures";
 import { refusals } from "./core/refusal";
 import { route } from "./core/route";
 import {
   code,
   grams,
+  id,
   instant,
   integer,
   keyOf,
   nullable,
   object,
+  pageOf,
   pastInstant,
   queryInteger,
   revision,
@@ -50,6 +52,22 @@ export const receptionsApi = {
     roles: STAFF,
     summary: "Receive an animal, and notify its hunter",
     body: { code, ...receptionFields },
+    reply: capture,
+  }),
+  duplicates: route({
+    method: "GET",
+    path: "/captures/:id/duplicates",
+    roles: STAFF,
+    summary:
+      "Pairs with this capture in which a hunter's undelivered record looks like one that staff entered and received",
+    reply: pageOf({ own: captureSummary, walkIn: captureSummary }),
+  }),
+  merge: route({
+    method: "POST",
+    path: "/captures/:id/merge",
+    roles: STAFF,
+    summary: "Fold such a hunter's record into the walk-in one, which takes over what the hunter wrote",
+    body: { walkInId: id },
     reply: capture,
   }),
   quote: route({
@@ -95,6 +113,11 @@ export const receptionRefusals = refusals({
     status: 409,
     en: "This animal was refused. Reverse the refusal first",
     ja: "この個体は受入不可になっています。先に受入不可を取り消してください",
+  },
+  not_duplicates: {
+    status: 409,
+    en: "These two records are no longer a pair that can be merged",
+    ja: "この2件は、まとめられる状態ではなくなりました",
   },
   already_received: { status: 409, en: "This animal was already received", ja: "この個体はすでに受入済みです" },
 });

@@ -10,6 +10,12 @@ export const systemApi = {
     summary: "Answers while the server is up",
     reply: { status: "'ok'", version: "string" },
   }),
+  ready: route({
+    method: "GET",
+    path: "/ready",
+    roles: "public",
+    summary: "204 while the database and the file store both answer, and 503 otherwise",
+  }),
   openApi: route({
     method: "GET",
     path: "/openapi.json",

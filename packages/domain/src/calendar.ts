@@ -76,3 +76,6 @@ export const formatInstant = (at: Instant, language: Language) =>
 /** The time for a stage done now. The stage before it may be stamped by a clock that runs a little ahead. */
 export const nowOrAfter = (previousStage: Instant, now: number): Instant =>
   new Date(Math.max(now, Date.parse(previousStage))).toISOString();
+
+export const earlierOf = (a: Day, b: Day) => [a, b].sort()[0] as Day;
+export const laterOf = (a: Day, b: Day) => [a, b].sort()[1] as Day;

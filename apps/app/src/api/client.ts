@@ -17,6 +17,6 @@ export async function call<R extends Route>(route: R, input: InputOf<R>, idempot
     if (error instanceof ApiError && error.status === 401) return sendWith(await tokenInsteadOf(token));
     throw error;
   });
-  if (route.method !== "GET") refetchSoon();
+  if (route.method !== "GET" && !route.asksOnly) refetchSoon();
   return answer;
 }

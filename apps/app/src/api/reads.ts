@@ -26,7 +26,7 @@ type ReadOptions = Pick<SWRConfiguration, "keepPreviousData">;
 /** Keys carry the user, so a late reply to one person can never show to the next. */
 function useCacheKey(route: Route, input: object | null) {
   const { user } = useSession();
-  return input && `${user?.id} ${urlOf(route, input)}`;
+  return input && `${user?.id} ${urlOf(route, input)}${"body" in input ? JSON.stringify(input.body) : ""}`;
 }
 
 /** What the server has refused, as after a delete, is no longer shown; what it merely could not send still is. */

@@ -54,6 +54,7 @@ export const YenField = <Values extends FieldValues>(props: TextFieldProps<Value
   <TextField inputMode="numeric" unit="¥" figure {...props} />
 );
 
+/** An optional choice is taken back by pressing it again. */
 export function ChoiceField<Values extends FieldValues>({
   form,
   name,
@@ -63,7 +64,12 @@ export function ChoiceField<Values extends FieldValues>({
   const { value, error, change } = useField({ form, name });
   return (
     <Labelled {...labels} error={error}>
-      <Chips label={labels.label} choices={choices} value={value} onChange={change} />
+      <Chips
+        label={labels.label}
+        choices={choices}
+        value={value}
+        onChange={(chosen) => change(labels.optional && chosen === value ? "" : chosen)}
+      />
     </Labelled>
   );
 }

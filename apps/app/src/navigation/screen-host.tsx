@@ -1,5 +1,6 @@
 import { type ComponentType, lazy, Suspense, useMemo } from "react";
 import { useSession } from "../api/session";
+import { CrashBoundary } from "../features/monitoring/crash-boundary";
 import { useLanguage } from "../i18n/language";
 import { Screen, ScreenFrame } from "../ui/screen";
 import { Loading } from "../ui/states";
@@ -42,15 +43,17 @@ export function ScreenHost({ name, declaration, params }: ScreenHostProps) {
 
   return (
     <ScreenFrame value={frame}>
-      <Suspense
-        fallback={
-          <Screen>
-            <Loading />
-          </Screen>
-        }
-      >
-        <Component key={shown.roles === "public" ? undefined : user?.id} {...params} />
-      </Suspense>
+      <CrashBoundary>
+        <Suspense
+          fallback={
+            <Screen>
+              <Loading />
+            </Screen>
+          }
+        >
+          <Component key={shown.roles === "public" ? undefined : user?.id} {...params} />
+        </Suspense>
+      </CrashBoundary>
     </ScreenFrame>
   );
 }

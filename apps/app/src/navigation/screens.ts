@@ -10,13 +10,14 @@ import { historyScreens } from "../features/history/screens";
 import { homeScreens } from "../features/home/screens";
 import { importScreens } from "../features/imports/screens";
 import { lotScreens } from "../features/lots/screens";
+import { monthCloseScreens } from "../features/month-close/screens";
 import { notificationScreens } from "../features/notifications/screens";
 import { organizationScreens } from "../features/organization/screens";
 import { paymentScreens } from "../features/payments/screens";
 import { priceScreens } from "../features/prices/screens";
 import { purchaseScreens } from "../features/purchases/screens";
 import { receptionScreens } from "../features/receptions/screens";
-import { shipmentScreens } from "../features/shipments/screens";
+import { safetyScreens } from "../features/safety/screens";
 import { traceScreens } from "../features/trace/screens";
 import { userScreens } from "../features/users/screens";
 import type { ParamsOfScreen } from "./declare";
@@ -34,13 +35,14 @@ export const screens = {
   ...homeScreens,
   ...importScreens,
   ...lotScreens,
+  ...monthCloseScreens,
   ...notificationScreens,
   ...organizationScreens,
   ...paymentScreens,
   ...priceScreens,
   ...purchaseScreens,
   ...receptionScreens,
-  ...shipmentScreens,
+  ...safetyScreens,
   ...traceScreens,
   ...userScreens,
 };

@@ -1,4 +1,7 @@
 import { STATUS_NAMES, type Status } from "@game-meat/domain/animals";
+import { CONDITION_NAMES, type Condition } from "@game-meat/domain/safety";
+import Ban from "lucide-react-native/icons/ban";
+import CirclePause from "lucide-react-native/icons/circle-pause";
 import ClipboardPen from "lucide-react-native/icons/clipboard-pen";
 import PackageCheck from "lucide-react-native/icons/package-check";
 import Scale from "lucide-react-native/icons/scale";
@@ -17,6 +20,16 @@ export const STATUS_LOOKS: Record<Status, { tone: Tone; icon: Icon }> = {
   processed: { tone: "neutral", icon: PackageCheck },
 };
 
-export const StatusBadge = ({ status }: { status: Status }) => (
-  <Badge label={STATUS_NAMES[status][useLanguage()]} {...STATUS_LOOKS[status]} />
-);
+/** A refusal, hold or condemnation matters more than the stage, so it shows in its place. */
+export function StatusBadge({ status, condition }: { status: Status; condition: Condition | null }) {
+  const language = useLanguage();
+  if (condition)
+    return (
+      <Badge
+        label={CONDITION_NAMES[condition][language]}
+        tone="danger"
+        icon={condition === "held" ? CirclePause : Ban}
+      />
+    );
+  return <Badge label={STATUS_NAMES[status][language]} {...STATUS_LOOKS[status]} />;
+}

@@ -10,7 +10,8 @@ import { operations } from "./operations";
 
 export async function serve(services: Services) {
   const { host, port, dataDir, databaseUrl, publicUrl } = services.settings;
-  const server = await buildServer(services, { level: "warn" });
+  await services.files.check();
+  const server = await buildServer(services, { level: services.settings.logLevel });
   const stopCommands = databaseUrl
     ? undefined
     : await acceptCommands(dataDir, async (name, input, output) => {
@@ -27,10 +28,12 @@ export async function serve(services: Services) {
   }
 
   const link = await setupLink(services);
-  await server.listen({ host, port }).catch(async (error) => {
-    await stop();
-    throw error.code === "EADDRINUSE" ? new Error(`Port ${port} is in use. Stop what is on it, or set PORT.`) : error;
-  });
+  await server
+    .listen({ host, port, listenTextResolver: (address) => `listening at ${address}` })
+    .catch(async (error) => {
+      await stop();
+      throw error.code === "EADDRINUSE" ? new Error(`Port ${port} is in use. Stop what is on it, or set PORT.`) : error;
+    });
   console.log(`Game Meat Trading is at ${publicUrl}\nData: ${dataDir}`);
   if (link) console.log(`Set up your processor with this one-time link: ${link}`);
 

@@ -1,4 +1,4 @@
-import type { Pool } from "./sql";
+import type { Pool, Transaction } from "./sql";
 
 export interface Listener {
   onMessage(payload: string): void;
@@ -10,6 +10,8 @@ export interface Listener {
 export interface Connection {
   pool: Pool;
   listen(channel: string, listener: Listener): Promise<void>;
+  /** With the tables' owner's rights, for a restore. */
+  asOwner<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
   /** Upkeep that a database server would do by itself. */
   tidy?(): Promise<void>;
   close(): Promise<void>;

@@ -10,6 +10,7 @@ export async function migrate(owner: Pool) {
     // Servers that start together take turns.
     await tx`select pg_advisory_xact_lock(hashtext('game-meat migrations'))`;
     await tx`create table if not exists migrations (name text primary key, applied_at timestamptz not null default now())`;
+    await tx`grant select on migrations to public`;
     const applied = (await tx<{ name: string }[]>`select name from migrations`).map(({ name }) => name);
 
     const unknown = applied.find((name) => !shipped.includes(name));

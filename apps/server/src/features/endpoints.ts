@@ -4,6 +4,7 @@ import { authRoutes } from "./auth/routes";
 import { butcheringRoutes } from "./butchering/routes";
 import { captureRoutes } from "./captures/routes";
 import { changeLogRoutes } from "./change-log/routes";
+import { demoRoutes } from "./demo/routes";
 import { documentRoutes } from "./documents/routes";
 import { exportRoutes, spreadsheetRoutes } from "./exports/routes";
 import { historyRoutes } from "./history/routes";
@@ -16,7 +17,6 @@ import { notificationRoutes } from "./notifications/routes";
 import { organizationRoutes } from "./organization/routes";
 import { paymentRoutes } from "./payments/routes";
 import { photoRoutes } from "./photos/routes";
-import { priceImportRoutes } from "./price-imports/routes";
 import { priceRoutes } from "./prices/routes";
 import { purchaseRoutes } from "./purchases/routes";
 import { queueRoutes } from "./queues/routes";
@@ -34,6 +34,7 @@ export const endpoints = [
   butcheringRoutes,
   captureRoutes,
   changeLogRoutes,
+  demoRoutes,
   documentRoutes,
   spreadsheetRoutes,
   exportRoutes,
@@ -47,7 +48,6 @@ export const endpoints = [
   organizationRoutes,
   paymentRoutes,
   photoRoutes,
-  priceImportRoutes,
   priceRoutes,
   purchaseRoutes,
   queueRoutes,

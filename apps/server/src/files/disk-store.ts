@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, open, rename, writeFile } from "node:fs/promises";
+import { access, constants, mkdir, open, rename, rm, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import type { FileStore } from "./store";
 import { syncPath } from "./sync-path";
@@ -9,9 +9,16 @@ export const diskStore = (root: string): FileStore => ({
     const path = join(root, key);
     const unfinished = `${path}.${randomUUID()}.part`;
     await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-    await writeFile(unfinished, bytes, { flush: true });
+    await writeFile(unfinished, bytes, { flush: true }).catch((error) =>
+      rm(unfinished, { force: true }).then(() => Promise.reject(error)),
+    );
     await rename(unfinished, path);
     syncPath(dirname(path));
+  },
+
+  async check() {
+    await mkdir(root, { recursive: true, mode: 0o700 });
+    await access(root, constants.W_OK);
   },
 
   async get(key) {

@@ -10,6 +10,8 @@ export interface FileStore {
   put(key: string, bytes: Uint8Array): Promise<void>;
   /** Null if there is no such file. */
   get(key: string): Promise<Readable | null>;
+  /** Throws, in one line, if the store cannot be used. */
+  check(): Promise<void>;
 }
 
 /** Stores a file under its own hash, so a repeat is harmless and damage can be detected. Call it before the transaction. */

@@ -37,7 +37,8 @@ function fromDatabase({ code, message, detail, constraint_name: constraint = "" 
   if (/^(08|40|53|57)/.test(code)) return commonRefusals.service_unavailable();
 }
 
-const OUTAGE_CODES = /^(CONNECT|QUEUE_TIMEOUT|QUERY_TIMEOUT|ECONN|EPIPE|ENOTFOUND|EAI_AGAIN|ETIMEDOUT|ENOSPC)/;
+const OUTAGE_CODES =
+  /^(CONNECT|QUEUE_TIMEOUT|QUERY_TIMEOUT|ECONN|EPIPE|ENOTFOUND|EAI_AGAIN|ETIMEDOUT|ENOSPC|EDQUOT|FILE_STORE)/;
 
 /** The refusal that an error stands for. Undefined means a fault of ours. */
 export function refusalOf(error: unknown, request?: FastifyRequest): Refusal | undefined {

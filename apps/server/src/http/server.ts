@@ -13,6 +13,8 @@ export async function buildServer(services: Services, logger: FastifyServerOptio
   const server = Fastify({
     logger,
     logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: services.settings.trustProxy,
+    requestTimeout: 5 * 60_000,
     bodyLimit: 2 ** 20,
     frameworkErrors: answerError,
   });
@@ -21,6 +23,17 @@ export async function buildServer(services: Services, logger: FastifyServerOptio
   server.addHook("onError", async ({ actor, routeOptions }, _, error) => {
     if (!refusalOf(error))
       void reportServerError(services.settings, error, { role: actor?.role, route: routeOptions.url });
+  });
+  // The route's pattern and never the URL, which can hold an invite code, a search or a map tile. Successful reads are too many to be worth a line.
+  server.addHook("onResponse", ({ method, routeOptions, actor, log }, { statusCode: status, elapsedTime }, done) => {
+    log[method === "GET" && status < 400 ? "debug" : "info"]({
+      method,
+      route: routeOptions.url,
+      status,
+      ms: Math.round(elapsedTime),
+      userId: actor?.userId,
+    });
+    done();
   });
   // Without text/plain, no other site can post here from a form or without a preflight, which nothing answers.
   server.removeContentTypeParser("text/plain");

@@ -16,7 +16,8 @@ const contentSecurityPolicy = {
     "img-src": ["'self'", "data:", "blob:"],
     "connect-src": ["'self'", "data:", "blob:"],
     "frame-src": ["'self'", "blob:"],
-    "object-src": ["'none'"],
+    // A PDF is printed from a frame, in the browser's own viewer.
+    "object-src": ["blob:"],
     "base-uri": ["'none'"],
     "form-action": ["'self'"],
     // The map is a page of ours in a frame.

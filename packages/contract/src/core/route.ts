@@ -8,6 +8,8 @@ export interface Route {
   /** The one statement of who may call it: the server enforces it and the app hides controls by it. */
   roles: readonly Role[] | "public";
   summary: string;
+  /** A POST that changes nothing, and is one only for the sake of its body. */
+  asksOnly?: true;
   query?: unknown;
   body?: unknown;
   /** The body is a file's bytes instead of JSON. */

@@ -1,4 +1,4 @@
-import { MEAT_USE_NAMES, speciesName } from "../animals";
+import { speciesName } from "../animals";
 import { formatDay } from "../calendar";
 import { formatCode } from "../codes";
 import { PAYMENT_METHOD_NAMES } from "../payments";
@@ -44,7 +44,9 @@ function items({ type, language, deliveries }: DocumentContent) {
   const t = DOCUMENT_WORDS[language];
   const cells = (...titles: [title: string, width: number, figure?: true][]) =>
     titles.map(([title, width, figure], at) => ({ title, width, figure, cell: (row: Content[]) => row[at] }));
-  const mark = (delivery: Delivery) => (isReduced(delivery) ? " ※" : ` (${MEAT_USE_NAMES[delivery.use][language]})`);
+  // With two reduced rates on one page, the mark alone would not say which.
+  const mixed = new Set(deliveries.filter(isReduced).map(({ taxPercent }) => taxPercent)).size > 1;
+  const mark = (delivery: Delivery) => (isReduced(delivery) ? ` ※${mixed ? ` ${delivery.taxPercent}%` : ""}` : "");
   const lead = ({ receivedOn, code }: Delivery) => [
     slashed(receivedOn),
     html`<span class="small">${formatCode(code)}</span>`,
@@ -119,6 +121,7 @@ function totals({ language, taxes }: DocumentContent) {
       figure(t.withTax, (row) => row.subtotalYen + row.taxYen),
     ],
     [...taxes, all],
+    120,
   );
 }
 

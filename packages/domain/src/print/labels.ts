@@ -93,7 +93,7 @@ export function lotLabels(lot: Label, paper: "a4" | "roll", count: number, langu
           [t.storage, STORAGE_NAMES[lot.storage][language]],
           [t.processor, `${lot.processor.name} ${lot.processor.address}`],
         ],
-        26,
+        16,
       )}
     </div>
     <div class="side">

@@ -22,7 +22,7 @@ export interface Printable {
 
 const STYLES = `
 * { box-sizing: border-box; }
-body { margin: 0; font-family: "Noto Sans JP", "Hiragino Sans", sans-serif; font-size: 9.5pt; line-height: 1.45; color: #111; overflow-wrap: anywhere; }
+body { margin: 0; font-family: "Noto Sans JP", "Hiragino Sans", sans-serif; font-size: 9.5pt; line-height: 1.45; color: #111; overflow-wrap: break-word; }
 h1 { margin: 0 0 5mm; font-size: 19pt; text-align: center; letter-spacing: 0.08em; }
 h2 { margin: 5mm 0 1.5mm; font-size: 11pt; }
 p { margin: 1mm 0; }
@@ -65,17 +65,17 @@ export interface PrintColumn<Row> {
   cell(row: Row): Content;
 }
 
-/** Its head repeats on every page. */
-export function table<Row>(columns: PrintColumn<Row>[], rows: readonly Row[]) {
+/** Its head repeats on every page. Widths go out in millimetres, since the server's renderer applies a cell's percentage twice. */
+export function table<Row>(columns: PrintColumn<Row>[], rows: readonly Row[], widthMm = A4.widthMm - 2 * A4.marginMm) {
   const kind = ({ figure }: PrintColumn<Row>) => (figure ? "figure" : "");
   return html`<table>
-    <thead><tr>${columns.map((column) => html`<th class="${kind(column)}" style="width:${column.width}%">${column.title}</th>`)}</tr></thead>
+    <thead><tr>${columns.map((column) => html`<th class="${kind(column)}" style="width:${(column.width * widthMm) / 100}mm">${column.title}</th>`)}</tr></thead>
     <tbody>${rows.map((row) => html`<tr>${columns.map((column) => html`<td class="${kind(column)}">${column.cell(row)}</td>`)}</tr>`)}</tbody>
   </table>`;
 }
 
-export const facts = (rows: readonly (readonly [label: string, value: Content])[], labelWidth = 32) =>
-  html`<table><tbody>${rows.map(([label, value]) => html`<tr><th style="width:${labelWidth}%">${label}</th><td>${value}</td></tr>`)}</tbody></table>`;
+export const facts = (rows: readonly (readonly [label: string, value: Content])[], labelMm = 36) =>
+  html`<table><tbody>${rows.map(([label, value]) => html`<tr><th style="width:${labelMm}mm">${label}</th><td>${value}</td></tr>`)}</tbody></table>`;
 
 export function qrCode(value: string, sizeMm: number) {
   const { modules, path } = qrPath(value, "M");

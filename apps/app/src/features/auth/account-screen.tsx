@@ -12,6 +12,7 @@ import { Labelled } from "../../ui/labelled";
 import { Stack } from "../../ui/layout";
 import { FactRow, ListRow } from "../../ui/rows";
 import { Screen } from "../../ui/screen";
+import { forgetDeviceUser } from "./device-users";
 import { authText } from "./text";
 
 const text = defineText({
@@ -46,6 +47,7 @@ export default function AccountScreen() {
       !(await ask({ title: t.question, message: t.cleared, warnings: [!online && t.offline], confirmLabel: t.signOut }))
     )
       return;
+    forgetDeviceUser(loginId);
     goHome();
     await signOut();
   }

@@ -15,7 +15,9 @@ export const animalName = (capture: Pick<CaptureSummary, "species" | "speciesOth
 /** Says which animal a stage's form is for. */
 export function AnimalHeading({ capture }: { capture: CaptureSummary }) {
   const t = useText(captureText);
-  const weight = capture.reception && `${t.carcassGrams} ${formatKg(capture.reception.carcassGrams)}`;
+  const weight =
+    capture.reception &&
+    `${t.tag(capture.reception.tagNumber)} · ${t.carcassGrams} ${formatKg(capture.reception.carcassGrams)}`;
   return (
     <Stack gap="none" style={{ backgroundColor: useColors().stoneTint, borderRadius: RADIUS, padding: space.md }}>
       <Text variant="heading">{animalName(capture, useLanguage())}</Text>

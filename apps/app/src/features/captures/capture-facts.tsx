@@ -24,7 +24,10 @@ export function CaptureFacts({ capture, withMap = true }: { capture: Capture; wi
           { label: t.hunter, value: displayName },
           { label: t.phone, value: phone ?? "" },
         ];
-  const rows = [...ofHunter, ...captureRows({ ...values, photoIds: [] }, useLanguage())];
+  const rows = [
+    ...ofHunter,
+    ...captureRows({ ...values, photoIds: [], hygiene: {}, meshOverride: capture.meshCode ?? "" }, useLanguage()),
+  ];
   return (
     <Section title={t.title}>
       {rows.map((row) => (row.value ? <FactRow key={row.label} {...row} /> : null))}

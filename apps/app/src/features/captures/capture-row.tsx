@@ -9,6 +9,7 @@ import { goTo } from "../../navigation/use-navigate";
 import { ListRow } from "../../ui/rows";
 import { StatusBadge } from "../../ui/status-badge";
 import { Text } from "../../ui/text";
+import { captureText } from "./text";
 
 interface CaptureRowProps {
   capture: CaptureSummary;
@@ -21,16 +22,22 @@ interface CaptureRowProps {
 /** A hunter knows an animal by its place, and staff by its hunter. */
 export function CaptureRow({ capture, onPress = () => goTo("Capture", { id: capture.id }), ...row }: CaptureRowProps) {
   const language = useLanguage();
-  const known = useUser().role === "hunter" ? capture.placeName : capture.hunter.displayName;
+  const isHunter = useUser().role === "hunter";
+  const known = isHunter ? capture.placeName : capture.hunter.displayName;
   return (
     <ListRow
       {...row}
       title={[speciesName(capture, language), known].filter(Boolean).join(" · ")}
-      subtitle={formatInstant(capture.capturedAt, language)}
+      subtitle={[
+        formatInstant(capture.capturedAt, language),
+        !isHunter && capture.reception && captureText[language].tag(capture.reception.tagNumber),
+      ]
+        .filter(Boolean)
+        .join(" · ")}
       onPress={onPress}
       trailing={
         <>
-          <StatusBadge status={capture.status} />
+          <StatusBadge status={capture.status} condition={capture.condition} />
           {capture.purchase && (
             <Text strong figure>
               {formatYen(capture.purchase.totalYen)}

@@ -5,8 +5,13 @@ import type { Params } from "../../navigation/screens";
 import { Screen } from "../../ui/screen";
 import { Pending } from "../../ui/states";
 import { StatusBadge } from "../../ui/status-badge";
+import { ButcheringFacts } from "../butchering/butchering-facts";
+import { DuplicateNotice } from "../receptions/duplicate-notice";
 import { NextStepBar } from "../receptions/next-step";
 import { StageActions } from "../receptions/stage-actions";
+import { HygieneFacts } from "../safety/hygiene-facts";
+import { Restrictions } from "../safety/restrictions";
+import { SafetyActions } from "../safety/safety-actions";
 import { CaptureFacts } from "./capture-facts";
 import { CaptureQr } from "./capture-qr";
 import { HunterActions } from "./hunter-actions";
@@ -30,18 +35,23 @@ export default function CaptureScreen({ id }: Params<"Capture">) {
     );
 
   // The code is what matters until the animal is delivered, and the price after.
-  const codeFirst = isHunter && !capture.reception;
+  const codeFirst = isHunter && !capture.reception && !capture.condition;
   return (
     <Screen
       title={speciesName(capture, language)}
-      actions={<StatusBadge status={capture.status} />}
+      actions={<StatusBadge status={capture.status} condition={capture.condition} />}
       footer={isHunter ? null : <NextStepBar capture={capture} />}
     >
+      <Restrictions capture={capture} />
+      {!isHunter && <DuplicateNotice id={id} />}
       {codeFirst && <CaptureQr code={capture.code} size={240} />}
       {capture.purchase && <PriceBreakdown purchase={capture.purchase} />}
       <Timeline capture={capture} />
+      {!isHunter && <ButcheringFacts capture={capture} />}
       <CaptureFacts capture={capture} />
+      <HygieneFacts hygiene={capture.hygiene} />
       {!codeFirst && <CaptureQr code={capture.code} size={140} />}
+      {!isHunter && <SafetyActions capture={capture} />}
       {isHunter ? <HunterActions capture={capture} /> : <StageActions capture={capture} />}
     </Screen>
   );

@@ -5,6 +5,8 @@ import {
   type AgeClass,
   METHOD_NAMES,
   type Method,
+  PURPOSE_NAMES,
+  type Purpose,
   SEX_NAMES,
   type Sex,
   type Species,
@@ -12,10 +14,12 @@ import {
 } from "@game-meat/domain/animals";
 import { formatInstant } from "@game-meat/domain/calendar";
 import { CODE_ENTROPY_BYTES, codeFromBytes } from "@game-meat/domain/codes";
+import { answered, type Hygiene } from "@game-meat/domain/hygiene";
 import { kgText, parseWeight, weightOrNothing } from "@game-meat/domain/units";
 import type { Language } from "@game-meat/domain/wording";
 import type { Take } from "../../forms/check-request";
 import type { Position } from "../../platform/location";
+import { hygieneRows } from "../safety/hygiene-rows";
 import { captureText } from "./text";
 
 export interface CaptureValues {
@@ -32,6 +36,10 @@ export interface CaptureValues {
   estimatedGrams: string;
   notes: string;
   photoIds: string[];
+  municipality: string;
+  purpose: Purpose | "";
+  meshOverride: string;
+  hygiene: Hygiene;
 }
 
 export const positionOf = ({ lat, lng }: { lat: number | null; lng: number | null }) =>
@@ -54,6 +62,10 @@ export const newCaptureValues = (last?: Habits["last"]): CaptureValues => ({
   estimatedGrams: "",
   notes: "",
   photoIds: [],
+  municipality: last?.municipality ?? "",
+  purpose: last?.purpose ?? "",
+  meshOverride: "",
+  hygiene: {},
 });
 
 export function valuesOfCapture(capture: Capture): CaptureValues {
@@ -61,6 +73,10 @@ export function valuesOfCapture(capture: Capture): CaptureValues {
     capture;
   const typed = {
     speciesOther: capture.speciesOther ?? "",
+    municipality: capture.municipality ?? "",
+    purpose: capture.purpose ?? ("" as const),
+    meshOverride: capture.meshOverride ?? "",
+    hygiene: capture.hygiene,
     estimatedGrams: estimatedGrams ? kgText(estimatedGrams) : "",
   };
   return {
@@ -94,6 +110,10 @@ export function captureBody(values: CaptureValues, take: Take) {
     species: values.species as Species,
     method: values.method as Method,
     speciesOther: values.species === "other" ? values.speciesOther : null,
+    municipality: values.municipality || null,
+    purpose: values.purpose || null,
+    meshOverride: values.meshOverride.trim() || null,
+    hygiene: answered(values.hygiene),
     lat: position?.lat ?? null,
     lng: position?.lng ?? null,
     estimatedGrams: values.estimatedGrams.trim() ? take("estimatedGrams", parseWeight(values.estimatedGrams)) : null,
@@ -108,11 +128,15 @@ export function captureRows(values: CaptureValues, language: Language) {
     { label: t.capturedAt, value: capturedAt && formatInstant(capturedAt, language) },
     { label: t.placeName, value: values.placeName },
     { label: t.position, value: formatPosition(values.position) },
+    { label: t.municipality, value: values.municipality },
+    { label: t.meshCode, value: values.meshOverride },
+    { label: t.purpose, value: values.purpose && PURPOSE_NAMES[values.purpose][language] },
     { label: t.method, value: method && METHOD_NAMES[method][language] },
     { label: t.sex, value: SEX_NAMES[values.sex][language] },
     { label: t.ageClass, value: AGE_CLASS_NAMES[values.ageClass][language] },
     { label: t.estimatedGrams, value: weightOrNothing(values.estimatedGrams) },
     { label: t.notes, value: values.notes },
     { label: t.photos, value: photoIds.length > 0 ? t.photoCount(photoIds.length) : "" },
+    ...hygieneRows(values.hygiene, language),
   ];
 }

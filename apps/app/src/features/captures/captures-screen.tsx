@@ -58,7 +58,11 @@ export default function CapturesScreen({ open, ...filters }: Params<"Captures">)
       flex: 1.5,
       cell: (capture) => (isHunter ? capture.placeName : capture.hunter.displayName),
     },
-    { title: t.status, flex: 1.4, cell: ({ status }) => <StatusBadge status={status} /> },
+    {
+      title: t.status,
+      flex: 1.4,
+      cell: ({ status, condition }) => <StatusBadge status={status} condition={condition} />,
+    },
     {
       title: t.carcassGrams,
       figure: true,

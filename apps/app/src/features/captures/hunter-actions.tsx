@@ -1,4 +1,5 @@
 import { type Capture, capturesApi } from "@game-meat/contract/captures";
+import FileText from "lucide-react-native/icons/file-text";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash-2";
 import { perform } from "../../forms/perform";
@@ -18,7 +19,16 @@ export function HunterActions({ capture }: { capture: Capture }) {
   const t = { ...useText(commonText), ...useText(text) };
   const rows = captureRows(valuesOfCapture(capture), useLanguage()).slice(0, 3);
   const { id } = capture;
-  if (capture.status !== "registered") return null;
+  if (capture.purchase)
+    return (
+      <Button
+        kind="outlined"
+        icon={FileText}
+        label={t.documents}
+        onPress={() => goTo("Documents", { captureId: id })}
+      />
+    );
+  if (capture.status !== "registered" || capture.condition) return null;
 
   const remove = () =>
     perform(

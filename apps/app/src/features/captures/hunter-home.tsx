@@ -1,5 +1,6 @@
 import { capturesApi } from "@game-meat/contract/captures";
 import { historyApi } from "@game-meat/contract/history";
+import { organizationApi } from "@game-meat/contract/organization";
 import { formatMonth, japanMonth } from "@game-meat/domain/calendar";
 import { formatKg, formatYen } from "@game-meat/domain/units";
 import PawPrint from "lucide-react-native/icons/paw-print";
@@ -47,6 +48,7 @@ export default function HunterHome() {
   const months = useRead(historyApi.get, { query: { by: "month" } }).data?.items;
   // Read here so that the form opens at once, and offers the usual places with no signal.
   useRead(capturesApi.habits, { params: { id: user.id } });
+  useRead(organizationApi.get, {});
 
   const month = japanMonth(Date.now());
   const { count = 0, purchasedGrams = 0, totalYen = 0 } = months?.find(({ period }) => period === month) ?? {};

@@ -6,7 +6,18 @@ import { screen } from "../../navigation/declare";
 export const captureScreens = {
   Captures: screen({
     path: "captures",
-    query: ["status", "species", "month", "hunterId", "rankId", "receivedFrom", "receivedTo", "open"],
+    query: [
+      "status",
+      "species",
+      "month",
+      "hunterId",
+      "rankId",
+      "receivedFrom",
+      "receivedTo",
+      "condition",
+      "search",
+      "open",
+    ],
     roles: capturesApi.list.roles,
     title: { en: "Captures", ja: "捕獲一覧" },
     load: () => import("./captures-screen"),

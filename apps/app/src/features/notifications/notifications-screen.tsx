@@ -35,10 +35,11 @@ const text = defineText({
   },
 });
 
-function open({ id, read, captureId }: Notification) {
+function open({ id, read, captureId, facts }: Notification) {
   // With no signal it simply stays unread.
   if (!read) call(notificationsApi.markRead, { body: { ids: [id] } }).catch(() => {});
-  if (captureId) goTo("Capture", { id: captureId });
+  if (facts.documentId) goTo("Document", { id: facts.documentId });
+  else if (captureId) goTo("Capture", { id: captureId });
 }
 
 export default function NotificationsScreen() {

@@ -13,6 +13,8 @@ const text = defineText({
     name: "Name",
     address: "Address",
     phone: "Phone",
+    municipalities: "Municipalities",
+    municipalitiesHint: "One a line. Hunters pick from these for each capture.",
     invoiceRegNoHint: "T and 13 digits. Invoices cannot be issued without it.",
     language: "Language of documents",
     confirm: "Save these details?",
@@ -21,28 +23,42 @@ const text = defineText({
     name: "施設名",
     address: "所在地",
     phone: "電話番号",
+    municipalities: "市町村の一覧",
+    municipalitiesHint: "1行に1つ。捕獲者はこの中から捕獲した市町村を選びます。",
     invoiceRegNoHint: "T と13桁の数字。未登録の間はインボイスを発行できません。",
     language: "書類の言語",
     confirm: "この内容で保存しますか？",
   },
 });
 
-function OrganizationForm({ organization: { id, invoiceRegNo, ...details } }: { organization: Organization }) {
+function OrganizationForm({
+  organization: { id, invoiceRegNo, municipalities, ...details },
+}: {
+  organization: Organization;
+}) {
   const t = { ...useText(registrationText), ...useText(text) };
   const form = useRecordForm({
     route: organizationApi.update,
     draft: `organization ${id}`,
-    initial: { ...details, invoiceRegNo: invoiceRegNo ?? "" },
+    initial: { ...details, invoiceRegNo: invoiceRegNo ?? "", municipalities: municipalities.join("\n") },
     request: (values, take) => ({
       body: {
         ...values,
+        municipalities: [
+          ...new Set(
+            values.municipalities
+              .split(/[\n,、]/)
+              .map((town) => town.trim())
+              .filter(Boolean),
+          ),
+        ],
         invoiceRegNo: takeRegistrationNumber(values.invoiceRegNo, take),
       },
     }),
     confirm: {
       title: t.confirm,
       summary: (values) => [
-        ...(["name", "address", "phone", "invoiceRegNo"] as const).map((name) => ({
+        ...(["name", "address", "phone", "invoiceRegNo", "municipalities"] as const).map((name) => ({
           label: t[name],
           value: values[name],
         })),
@@ -64,6 +80,14 @@ function OrganizationForm({ organization: { id, invoiceRegNo, ...details } }: { 
         label={t.invoiceRegNo}
         hint={t.invoiceRegNoHint}
         autoCapitalize="characters"
+        optional
+      />
+      <TextField
+        form={form}
+        name="municipalities"
+        label={t.municipalities}
+        hint={t.municipalitiesHint}
+        multiline
         optional
       />
       <ChoiceField form={form} name="language" label={t.language} choices={LANGUAGE_CHOICES} />

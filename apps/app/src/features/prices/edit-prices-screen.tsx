@@ -1,3 +1,5 @@
+import type { ReplyOf } from "@game-meat/contract/core/route";
+import { type ImportProblem, importsApi } from "@game-meat/contract/imports";
 import { type PriceList, pricesApi } from "@game-meat/contract/prices";
 import { SPECIES, SPECIES_NAMES, type Species } from "@game-meat/domain/animals";
 import { formatDay, japanDay } from "@game-meat/domain/calendar";
@@ -7,6 +9,7 @@ import { useState } from "react";
 import { useRead } from "../../api/reads";
 import { DateField } from "../../forms/fields";
 import { FormScreen } from "../../forms/form-screen";
+import { perform } from "../../forms/perform";
 import { useRecordForm } from "../../forms/use-record-form";
 import { defineText, useLanguage, useText } from "../../i18n/language";
 import { useNavigate } from "../../navigation/use-navigate";
@@ -14,6 +17,8 @@ import { Chips, choicesOf } from "../../ui/chips";
 import { Labelled } from "../../ui/labelled";
 import { LoadedScreen } from "../../ui/screen";
 import { useWide } from "../../ui/theme";
+import { toastSuccess } from "../../ui/toast";
+import { FileButtons, ImportProblems } from "../imports/file-buttons";
 import { cellKey, gridOf, pricesByCell } from "./grid";
 import { type GridValues, PriceGrid } from "./price-grid";
 import { priceText } from "./text";
@@ -22,6 +27,7 @@ const text = defineText({
   en: {
     confirm: "Save these prices as a new version?",
     dateHint: "Animals received from this day on. Those already graded keep their price.",
+    imported: "The file is in the grid. Check it, then save.",
     gridHint: "Leave a cell empty for what you do not buy.",
     pasteHint: "A block copied from Excel pastes in from the chosen cell.",
     backDated: "The date is in the past. Animals already graded keep their price unless they are re-priced.",
@@ -29,6 +35,7 @@ const text = defineText({
   ja: {
     confirm: "この単価を新しい版として保存しますか？",
     dateHint: "この日以降の受入に適用します。格付け済みの金額は変わりません。",
+    imported: "表に読み込みました。確認して保存してください。",
     gridHint: "買い取らないものは空欄にします。",
     pasteHint: "Excel でコピーした範囲は、選んだセルから貼り付けられます。",
     backDated: "過去の日付です。格付け済みの個体は、単価を再適用しない限り変わりません。",
@@ -105,6 +112,18 @@ function PricesForm({ list }: { list: PriceList }) {
     onSaved: back,
   });
 
+  const [importErrors, setImportErrors] = useState<ImportProblem[]>([]);
+  function fillFromFile({ prices, errors }: ReplyOf<typeof importsApi.prices>) {
+    setImportErrors(errors);
+    if (errors.length > 0) return;
+    for (const price of prices)
+      form.setValue(
+        `cells.${cellKey(price.rankId, price.partTypeId)}`,
+        price.yenPerKg === null ? "" : groupDigits(price.yenPerKg),
+      );
+    toastSuccess(t.imported);
+  }
+
   const { ranks, parts } = gridOf(list, species);
   const rank = ranks.find(({ id }) => id === rankId) ?? ranks[0];
   return (
@@ -122,6 +141,11 @@ function PricesForm({ list }: { list: PriceList }) {
       <Labelled label={t.perKg} hint={wide ? `${t.gridHint} ${t.pasteHint}` : t.gridHint}>
         <PriceGrid form={form} parts={parts} ranks={wide ? ranks : ranks.filter((each) => each === rank)} />
       </Labelled>
+      <FileButtons
+        template={importsApi.pricesTemplate}
+        onFile={(body) => perform(importsApi.prices, { body }, { onDone: fillFromFile })}
+      />
+      <ImportProblems errors={importErrors} />
     </FormScreen>
   );
 }

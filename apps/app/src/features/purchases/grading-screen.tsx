@@ -19,6 +19,7 @@ import { Empty } from "../../ui/states";
 import { AnimalHeading } from "../captures/animal-heading";
 import { captureText } from "../captures/text";
 import { useCapture } from "../captures/use-capture";
+import { Restrictions } from "../safety/restrictions";
 import { AdjustmentFields } from "./adjustment-fields";
 import { PartWeightRow } from "./part-weight-row";
 import { gradingText } from "./text";
@@ -66,6 +67,7 @@ function GradingForm(context: GradingContext) {
   return (
     <FormScreen form={form} actions={toggle} footer={footer} alternative={!capture.purchase && goOn.button(form)}>
       <AnimalHeading capture={capture} />
+      <Restrictions capture={capture} />
       {!terms.version && <Notice tone="warning" text={t.noPrices} />}
       <ChoiceField
         form={form}

@@ -12,8 +12,8 @@ import { TextBox } from "../../ui/text-box";
 const QrCamera = lazy(() => import("./qr-camera"));
 
 const text = defineText({
-  en: { label: "Code", hint: "Type it, or use a barcode reader.", find: "Find" },
-  ja: { label: "個体番号", hint: "手で入力するか、バーコードリーダーで読み取ります。", find: "照会" },
+  en: { label: "Code", hint: "Type the code or a tag's number, or use a barcode reader.", find: "Find" },
+  ja: { label: "個体番号", hint: "個体番号かタグ番号を入力するか、バーコードリーダーで読み取ります。", find: "照会" },
 });
 
 /** Takes a code from the camera, the keyboard or a barcode reader, one at a time. */

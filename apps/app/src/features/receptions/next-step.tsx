@@ -7,34 +7,45 @@ import { Row } from "../../ui/layout";
 
 const text = defineText({
   en: {
-    registered: "Receive",
-    received: "Grade and weigh",
-    graded: "Record butchering",
-    butchered: "Make a lot",
-    processed: "Trace",
+    receive: "Receive",
+    grade: "Grade and weigh",
+    butcher: "Record butchering",
+    makeLot: "Make a lot",
+    trace: "Trace",
     scanNext: "Scan next",
   },
   ja: {
-    registered: "受入する",
-    received: "格付け・計量へ",
-    graded: "解体を記録",
-    butchered: "加工ロットを作る",
-    processed: "トレースを見る",
+    receive: "受入する",
+    grade: "格付け・計量へ",
+    butcher: "解体を記録",
+    makeLot: "加工ロットを作る",
+    trace: "トレースを見る",
     scanNext: "次をスキャン",
   },
 });
 
-type Animal = Pick<CaptureSummary, "id" | "status">;
+type Animal = Pick<CaptureSummary, "id" | "status" | "condition" | "butchering">;
 
-export function openNextStep({ id, status }: Animal) {
-  if (status === "registered") goTo("Reception", { id });
-  else if (status === "received") goTo("Grading", { id });
-  else goTo("Capture", { id });
+const SCREENS = { receive: "Reception", grade: "Grading", butcher: "Butchering", trace: "CaptureTrace" } as const;
+
+/** A restricted animal has no next step but to deal with the restriction, on its own screen. */
+function nextStepOf({ status, condition, butchering }: Animal) {
+  if (condition) return undefined;
+  if (butchering) return butchering.leftGrams > 0 ? "makeLot" : "trace";
+  return status === "registered" ? "receive" : status === "received" ? "grade" : "butcher";
 }
 
-export const NextStepButton = ({ capture }: { capture: Animal }) => (
-  <Button grow label={useText(text)[capture.status]} onPress={() => openNextStep(capture)} />
-);
+export function openNextStep(animal: Animal, open = goTo) {
+  const step = nextStepOf(animal);
+  if (step === "makeLot") open("NewLot", { captureId: animal.id });
+  else open(step ? SCREENS[step] : "Capture", { id: animal.id });
+}
+
+export function NextStepButton({ capture }: { capture: Animal }) {
+  const t = useText(text);
+  const step = nextStepOf(capture);
+  return step ? <Button grow label={t[step]} onPress={() => openNextStep(capture)} /> : null;
+}
 
 /** On with this animal, or on to the next. */
 export const NextStepBar = ({ capture }: { capture: Animal }) => (

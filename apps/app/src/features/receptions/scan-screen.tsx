@@ -1,33 +1,29 @@
 import type { Capture } from "@game-meat/contract/captures";
-import { receptionRefusals, receptionsApi } from "@game-meat/contract/receptions";
-import { parseCode } from "@game-meat/domain/codes";
+import { receptionRefusals } from "@game-meat/contract/receptions";
 import { useState } from "react";
-import { call } from "../../api/client";
-import { ApiError } from "../../api/http";
 import { useLanguage } from "../../i18n/language";
 import { useNavigate } from "../../navigation/use-navigate";
 import { Notice } from "../../ui/notice";
 import { Screen } from "../../ui/screen";
 import { CaptureRow } from "../captures/capture-row";
 import { CodeEntry } from "./code-entry";
-import { NextStepButton } from "./next-step";
+import { lookUp } from "./look-up";
+import { NextStepButton, openNextStep } from "./next-step";
 
 export default function ScanScreen() {
   const language = useLanguage();
   const { replace } = useNavigate();
   const [problem, setProblem] = useState<{ message: string; capture?: Capture }>();
 
-  async function lookUp(scanned: string) {
-    const code = parseCode(scanned);
-    if (code.problem) return setProblem({ message: code.problem[language] });
-    try {
-      const capture = await call(receptionsApi.lookUp, { query: { code: code.value } });
-      if (capture.reception) setProblem({ message: receptionRefusals.already_received.definition[language], capture });
-      else replace("Reception", { id: capture.id });
-    } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-      setProblem(error);
-    }
+  async function open(scanned: string) {
+    const found = await lookUp(scanned, language);
+    if ("problem" in found) return setProblem({ message: found.problem });
+    if ("lot" in found) return replace("Lot", { id: found.lot.id });
+    const { capture, byTag } = found;
+    if (capture.reception && !byTag)
+      return setProblem({ message: receptionRefusals.already_received.definition[language], capture });
+    // The camera leaves the stack, or going back would scan the same code again.
+    openNextStep(capture, replace);
   }
 
   const footer = problem && (
@@ -39,7 +35,7 @@ export default function ScanScreen() {
   );
   return (
     <Screen footer={footer}>
-      <CodeEntry onCode={lookUp} />
+      <CodeEntry onCode={open} />
     </Screen>
   );
 }

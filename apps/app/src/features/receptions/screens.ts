@@ -12,6 +12,13 @@ export const receptionScreens = {
     load: () => import("./scan-screen"),
     menu: { icon: ScanLine, section: "work", order: 5 },
   }),
+  WalkIn: screen({
+    path: "walk-in",
+    query: ["hunterId"],
+    roles,
+    title: { en: "Walk-in", ja: "持ち込み受入" },
+    load: () => import("./walk-in-screen"),
+  }),
   Reception: screen({
     path: "captures/:id/reception",
     roles,

@@ -1,11 +1,14 @@
+import { butcheringApi } from "@game-meat/contract/butchering";
 import { type Capture, capturesApi } from "@game-meat/contract/captures";
 import { changeLogApi } from "@game-meat/contract/change-log";
 import { purchasesApi } from "@game-meat/contract/purchases";
 import { receptionsApi } from "@game-meat/contract/receptions";
 import { formatCode } from "@game-meat/domain/codes";
+import FileText from "lucide-react-native/icons/file-text";
 import History from "lucide-react-native/icons/history";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash-2";
+import Waypoints from "lucide-react-native/icons/waypoints";
 import { useMay } from "../../api/session";
 import { perform } from "../../forms/perform";
 import { commonText } from "../../i18n/common-text";
@@ -42,6 +45,7 @@ const STAGES = [
   { name: "capture", screen: "EditCapture", deletion: capturesApi.delete },
   { name: "reception", screen: "Reception", deletion: receptionsApi.delete },
   { name: "purchase", screen: "Grading", deletion: purchasesApi.delete },
+  { name: "butchering", screen: "Butchering", deletion: butcheringApi.delete },
 ] as const;
 
 type Stage = (typeof STAGES)[number];
@@ -67,6 +71,10 @@ export function StageActions({ capture }: { capture: Capture }) {
   const { id } = capture;
   return (
     <Section title={t.title}>
+      <ListRow icon={Waypoints} title={t.trace} onPress={() => goTo("CaptureTrace", { id })} />
+      {capture.purchase && (
+        <ListRow icon={FileText} title={t.documents} onPress={() => goTo("Documents", { captureId: id })} />
+      )}
       {STAGES.filter(({ name }) => name === "capture" || capture[name]).map((stage) => (
         <Row key={stage.name} gap="none">
           <Stack grow>

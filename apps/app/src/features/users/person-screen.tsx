@@ -1,6 +1,9 @@
+import ChartColumn from "lucide-react-native/icons/chart-column";
+import FileText from "lucide-react-native/icons/file-text";
 import History from "lucide-react-native/icons/history";
 import PawPrint from "lucide-react-native/icons/paw-print";
 import Pencil from "lucide-react-native/icons/pencil";
+import Wallet from "lucide-react-native/icons/wallet";
 import { useUser } from "../../api/session";
 import { commonText } from "../../i18n/common-text";
 import { defineText, useLanguage, useText } from "../../i18n/language";
@@ -16,8 +19,13 @@ import { usePerson } from "./person-select";
 import { personRows, valuesOfPerson } from "./person-values";
 
 const text = defineText({
-  en: { records: "Records", captures: "Captures" },
-  ja: { records: "記録", captures: "捕獲一覧" },
+  en: {
+    records: "Records",
+    captures: "Captures",
+    history: "Transaction history",
+    balance: "Payments and bank account",
+  },
+  ja: { records: "記録", captures: "捕獲一覧", history: "取引履歴", balance: "支払いと振込口座" },
 });
 
 export default function PersonScreen({ id }: Params<"Person">) {
@@ -41,7 +49,9 @@ export default function PersonScreen({ id }: Params<"Person">) {
             {person.role === "hunter" && (
               <>
                 <ListRow icon={PawPrint} title={t.captures} onPress={() => goTo("Captures", { hunterId: id })} />
-                {/* links */}
+                <ListRow icon={ChartColumn} title={t.history} onPress={() => goTo("History", { hunterId: id })} />
+                <ListRow icon={FileText} title={t.documents} onPress={() => goTo("Documents", { hunterId: id })} />
+                <ListRow icon={Wallet} title={t.balance} onPress={() => goTo("Balance", { hunterId: id })} />
               </>
             )}
             <ListRow icon={History} title={t.changeLog} onPress={() => goTo("ChangeLog", { recordId: id })} />

@@ -59,6 +59,11 @@ export async function connectEmbedded(dataDir: string): Promise<Connection> {
   return {
     pool,
     close,
+    asOwner: async (work) =>
+      (await pool.begin(async (tx) => {
+        await tx`set local role none`;
+        return work(tx);
+      })) as never,
     async listen(channel, listener) {
       listeners.set(channel, listener);
       await pool`listen ${pool(channel)}`;

@@ -38,6 +38,7 @@ export async function findInvite(tx: Transaction, code: string) {
   return invite;
 }
 
-/** False if somebody else used it first. */
+/** Uses up the person's other invites with it, so that a printed spare cannot reset their password. False if it is gone already. */
 export const useUpInvite = async (tx: Transaction, code: string) =>
-  (await tx`delete from invites where code_hash = ${sha256(code)}`).count > 0;
+  (await tx`delete from invites where user_id = (select user_id from invites where code_hash = ${sha256(code)})`)
+    .count > 0;

@@ -13,7 +13,7 @@ import type { Services } from "../../services";
 import { requireConfirmation } from "../captures/deletion";
 import { lockMoney } from "../payments/ledger";
 import { draftDocuments } from "./draft";
-import { fileKeyOf } from "./files";
+import { fileKeyOf, pdfOf } from "./files";
 import { issueDraft } from "./issue";
 import { documentJson, documentPageJson, loadDocument } from "./queries";
 
@@ -43,6 +43,11 @@ export const documentRoutes = implement(documentsApi, {
   async get({ params: { id }, db, services }) {
     const document = await db.load<Document>(documentJson(id));
     return { ...document, fileUrl: fileLink(services.derive, await fileKeyOf(services, id), `${document.number}.pdf`) };
+  },
+
+  async pdf({ params: { id }, db, services }) {
+    const { number } = await db.load<Document>(documentJson(id));
+    return { content: await pdfOf(services, id), fileName: `${number}.pdf` };
   },
 
   async preview({ body, db }) {

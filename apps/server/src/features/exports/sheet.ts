@@ -1,4 +1,4 @@
-import { addDays, type Period } from "@game-meat/domain/calendar";
+import { addDays, earlierOf, type Period } from "@game-meat/domain/calendar";
 import type { Language } from "@game-meat/domain/wording";
 import type { ActorDatabase } from "../../db/database";
 import { jsonRows } from "../../db/json";
@@ -27,7 +27,7 @@ const WINDOW_DAYS = 62;
 export async function* inWindows<Row>(db: ActorDatabase, { from, to }: Period, query: (window: Period) => Fragment) {
   for (let start = from; start <= to; start = addDays(start, WINDOW_DAYS)) {
     const end = addDays(start, WINDOW_DAYS - 1);
-    yield await db.load<Row[]>(jsonRows(query({ from: start, to: end < to ? end : to })));
+    yield await db.load<Row[]>(jsonRows(query({ from: start, to: earlierOf(end, to) })));
   }
 }
 

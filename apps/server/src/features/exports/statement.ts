@@ -114,6 +114,6 @@ export async function yearlyStatement(db: ActorDatabase, hunterId: string, year:
       ],
       rates,
     )}
-    <h2>${t.money}</h2>${facts(money, 50)}<p class="small">${t.note}</p>`,
+    <h2>${t.money}</h2>${facts(money, 90)}<p class="small">${t.note}</p>`,
   );
 }

@@ -1,4 +1,67 @@
-import { importsApi } from "@game-meat/contract/imports";
+import { Readable } from "node:stream";
+import { importRefusals, importsApi } from "@game-meat/contract/imports";
+import type { PriceList } from "@game-meat/contract/prices";
+import { japanDay } from "@game-meat/domain/calendar";
+import type { ActorDatabase } from "../../db/database";
 import { implement } from "../../http/handlers";
+import { pdfDownload } from "../../pdf/render";
+import { createInvite, showInvite } from "../auth/invites";
+import { type Cell, SPREADSHEET_WRITERS } from "../exports/spreadsheet";
+import { loadOrganization } from "../organization/queries";
+import { priceListJson } from "../prices/queries";
+import { byReading } from "../users/queries";
+import { HEADINGS, matchAccounts, readHunters, saveHunters } from "./hunters";
+import { inviteSheets } from "./invite-sheets";
+import { priceGrid, readPrices } from "./prices";
 
-export const importRoutes = implement(importsApi, {});
+const MAX_INVITES = 1000;
+
+const todaysPrices = (db: ActorDatabase) => db.load<PriceList>(priceListJson(japanDay(Date.now())));
+
+const workbook = (fileName: string, rows: Cell[][]) => ({
+  fileName,
+  content: Readable.from(SPREADSHEET_WRITERS.xlsx(Readable.from([rows])), { objectMode: false }),
+});
+
+export const importRoutes = implement(importsApi, {
+  async hunters({ query: { commit }, body, db, language }) {
+    await db.verify();
+    const read = await readHunters(body, language);
+    const { rows, errors } = read;
+    return db.transaction(async (tx) => {
+      // Two imports of one list take turns, so that the second finds the first one's people.
+      if (commit) await tx`select pg_advisory_xact_lock(hashtextextended(actor_org()::text, 1))`;
+      await matchAccounts(tx, read);
+      if (commit && errors.length > 0) throw importRefusals.import_has_errors({ errors });
+      if (commit) await saveHunters(tx, rows);
+      return { rows, errors: errors.sort((a, b) => a.row - b.row) };
+    });
+  },
+
+  async huntersTemplate({ db, language }) {
+    await db.verify();
+    return workbook("hunters.xlsx", [Object.values(HEADINGS).map(([ja = "", en = ""]) => ({ ja, en })[language])]);
+  },
+
+  prices: async ({ body, db, language }) => readPrices(body, await todaysPrices(db), language),
+
+  pricesTemplate: async ({ db, language }) => workbook("prices.xlsx", priceGrid(await todaysPrices(db), language)),
+
+  async inviteSheets({ db, services }) {
+    const invited = await db.transaction(async (tx) => {
+      const hunters = await tx<{ id: string; displayName: string; loginId: string }[]>`
+        select u.id, u.display_name, u.login_id from users u
+        where u.role = 'hunter' and u.active and not has_password(u.id) order by ${byReading()} limit ${MAX_INVITES}`;
+      if (hunters.length === 0) throw importRefusals.nobody_to_invite();
+      return Promise.all(
+        hunters.map(async ({ id, ...hunter }) => ({ ...hunter, invite: await createInvite(tx, services.derive, id) })),
+      );
+    });
+    return pdfDownload(
+      inviteSheets(
+        invited.map(({ invite, ...hunter }) => ({ ...hunter, ...showInvite(services, invite) })),
+        await loadOrganization(db),
+      ),
+    );
+  },
+});

@@ -4,10 +4,11 @@ import { requireRevision } from "../../db/revisions";
 import { columns, found, sql, type Transaction } from "../../db/sql";
 import { implement } from "../../http/handlers";
 import { approveDeletion } from "../captures/deletion";
-import { captureJsonWhere, loadCapture, lockCapture } from "../captures/queries";
+import { captureJson, captureJsonWhere, loadCapture, lockCapture } from "../captures/queries";
 import { rowSender } from "../notifications/push-sender";
 import { priceGrading, requireTotal } from "../purchases/pricing";
 import { storePurchase } from "../purchases/store";
+import { duplicatesJson } from "./duplicates";
 
 /** Locks the animal, so that of a reception and a hunter's delete exactly one wins. */
 async function findByCode(tx: Transaction, code: string) {
@@ -31,6 +32,11 @@ export const receptionRoutes = implement(receptionsApi, {
       await rowSender(tx).send({ userId: hunter.id, kind: "received", captureId });
       return loadCapture(tx, captureId);
     }),
+
+  duplicates: ({ params, db }) => db.read(duplicatesJson(params.id)),
+
+  merge: ({ params, body: { walkInId }, db }) =>
+    db.write([sql`select merge_duplicate(${params.id}, ${walkInId})`], captureJson(walkInId)),
 
   quote: ({ params, query, db }) =>
     db.transaction(async (tx) => {

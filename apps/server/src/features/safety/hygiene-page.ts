@@ -65,10 +65,10 @@ const STYLES = "th, td { padding: 0.6mm 1.5mm; font-size: 8pt; } h1 { margin-bot
 export function hygienePage(capture: Capture, { name, language }: Organization) {
   const t = WORDS[language];
   const { reception, hygiene, restrictions } = capture;
-  const block = (title: string, rows: [string, string | null | undefined][], labelWidth = 45) =>
+  const block = (title: string, rows: [string, string | null | undefined][], labelMm = 42) =>
     html`<h2>${title}</h2>${facts(
       rows.map(([label, value]) => [label, value || t.blank]),
-      labelWidth,
+      labelMm,
     )}`;
   const answers = (ofSigns: boolean) =>
     questionsFor(hygiene)
@@ -99,7 +99,7 @@ export function hygienePage(capture: Capture, { name, language }: Organization) 
     block(t.handOver, answers(false)),
   ];
   const right = [
-    block(t.signs, answers(true), 68),
+    block(t.signs, answers(true), 60),
     block(t.reception, [
       [t.tag, reception && String(reception.tagNumber)],
       [t.receivedAt, reception && formatInstant(reception.receivedAt, language)],

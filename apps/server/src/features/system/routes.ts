@@ -11,6 +11,10 @@ let described: object | undefined;
 export const systemRoutes = implement(systemApi, {
   health: () => ({ status: "ok" as const, version: VERSION }),
 
+  async ready({ services: { pool, files } }) {
+    await Promise.all([pool`select`, files.check()]);
+  },
+
   openApi: () => (described ??= openApiDocument()),
 
   async file({ params: { folder, name }, query, services, reply }) {

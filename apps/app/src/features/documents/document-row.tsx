@@ -1,0 +1,64 @@
+import type { DocumentSummary } from "@game-meat/contract/documents";
+import { formatDay } from "@game-meat/domain/calendar";
+import { documentName, type RateTotal } from "@game-meat/domain/documents/content";
+import { formatYen } from "@game-meat/domain/units";
+import type { Language } from "@game-meat/domain/wording";
+import Archive from "lucide-react-native/icons/archive";
+import Clock from "lucide-react-native/icons/clock";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { useUser } from "../../api/session";
+import { useLanguage, useText } from "../../i18n/language";
+import { goTo } from "../../navigation/use-navigate";
+import { Badge } from "../../ui/badge";
+import { ListRow } from "../../ui/rows";
+import { Text } from "../../ui/text";
+import { documentText } from "./text";
+
+export const daysOf = ({ firstDay, lastDay }: DocumentSummary, language: Language) =>
+  [...new Set([firstDay, lastDay])].map((day) => formatDay(day, language)).join(" – ");
+
+export const taxRows = (taxes: RateTotal[], language: Language) =>
+  taxes.flatMap(({ ratePercent, subtotalYen, taxYen }) => [
+    { label: documentText[language].atRate(ratePercent), value: formatYen(subtotalYen) },
+    { label: documentText[language].taxAt(ratePercent), value: formatYen(taxYen) },
+  ]);
+
+export function DocumentBadge({
+  document: { state, outdated, confirmBy, confirmation },
+}: {
+  document: DocumentSummary;
+}) {
+  const t = useText(documentText);
+  if (state !== "live") return <Badge tone="neutral" icon={Archive} label={t[state]} />;
+  if (outdated) return <Badge tone="danger" icon={TriangleAlert} label={t.outdated} />;
+  return confirmBy && !confirmation ? <Badge tone="warning" icon={Clock} label={t.unconfirmed} /> : null;
+}
+
+export function DocumentRow({
+  document,
+  selected,
+  onPress = () => goTo("Document", { id: document.id }),
+}: {
+  document: DocumentSummary;
+  selected?: boolean;
+  onPress?(): void;
+}) {
+  const language = useLanguage();
+  const name = documentName(document)[language];
+  return (
+    <ListRow
+      title={useUser().role === "hunter" ? name : `${name} · ${document.hunter.displayName}`}
+      subtitle={`${daysOf(document, language)} · ${document.number}`}
+      selected={selected}
+      onPress={onPress}
+      trailing={
+        <>
+          <DocumentBadge document={document} />
+          <Text strong figure>
+            {formatYen(document.totalYen)}
+          </Text>
+        </>
+      }
+    />
+  );
+}

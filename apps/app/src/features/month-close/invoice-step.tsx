@@ -1,0 +1,119 @@
+import { documentsApi } from "@game-meat/contract/documents";
+import { type MonthRow, monthCloseApi } from "@game-meat/contract/month-close";
+import { type Month, monthPeriod } from "@game-meat/domain/calendar";
+import { sum } from "@game-meat/domain/units";
+import FileText from "lucide-react-native/icons/file-text";
+import Printer from "lucide-react-native/icons/printer";
+import { useState } from "react";
+import { call } from "../../api/client";
+import { fetchFile } from "../../api/files";
+import { ApiError } from "../../api/http";
+import { defineText, useText } from "../../i18n/language";
+import { goTo } from "../../navigation/use-navigate";
+import { ask } from "../../ui/ask";
+import { Button } from "../../ui/button";
+import { Row, Stack } from "../../ui/layout";
+import { Notice } from "../../ui/notice";
+import { ProgressBar } from "../../ui/progress-bar";
+import { Step } from "../../ui/step";
+import { Text } from "../../ui/text";
+import { space } from "../../ui/theme";
+
+const text = defineText({
+  en: {
+    title: "Issue the invoices",
+    issue: (hunters: number) => `Issue invoices for ${hunters} hunters`,
+    allIssued: "Every graded delivery is on an invoice.",
+    ungraded: (count: number) => `${count} animals are not graded yet, and will be left out.`,
+    progress: (done: number, total: number) => `${done} of ${total} issued`,
+    stopped: "Nothing is issued twice, so press again to go on.",
+    outdated: "Some invoices are outdated by later corrections.",
+    show: "Show them",
+    printTitle: "Print",
+    paper: (hunters: number) => `For hunters without the app (${hunters})`,
+    all: "For everybody",
+  },
+  ja: {
+    title: "仕入明細書を発行",
+    issue: (hunters) => `${hunters}人分をまとめて発行`,
+    allIssued: "格付け済みの搬入は、すべて発行済みです。",
+    ungraded: (count) => `格付け前の個体が${count}頭あります。今回の発行には含まれません。`,
+    progress: (done, total) => `${total}人中 ${done}人分を発行しました`,
+    stopped: "二重には発行されません。もう一度押すと続きから発行します。",
+    outdated: "発行後の訂正により、再発行が必要な明細書があります。",
+    show: "表示する",
+    printTitle: "印刷",
+    paper: (hunters) => `アプリを使っていない方の分（${hunters}人）`,
+    all: "全員分",
+  },
+});
+
+export function InvoiceSteps({ month, rows }: { month: Month; rows: MonthRow[] }) {
+  const t = useText(text);
+  const [progress, setProgress] = useState<{ done: number; total: number }>();
+  const [problem, setProblem] = useState<string>();
+  const { from, to } = monthPeriod(month);
+  const waiting = rows.filter(({ uninvoiced }) => uninvoiced > 0);
+  const ungraded = sum(rows.map((row) => row.ungraded));
+  const onPaper = rows.filter((row) => row.onPaper && row.deliveries > row.ungraded).length;
+
+  // The server invoices only what is not invoiced yet, so after any failure this can simply run again.
+  async function issueAll() {
+    if (!(await ask({ title: t.issue(waiting.length), warnings: [ungraded > 0 && t.ungraded(ungraded)] }))) return;
+    setProblem(undefined);
+    for (const [done, { hunter }] of waiting.entries()) {
+      setProgress({ done, total: waiting.length });
+      try {
+        await call(documentsApi.issue, {
+          body: { type: "invoice", hunterId: hunter.id, periodFrom: from, periodTo: to },
+        });
+      } catch (error) {
+        if (!(error instanceof ApiError)) throw error;
+        if (error.code !== "already_invoiced")
+          return setProblem(error.passing ? `${error.message} ${t.stopped}` : error.message);
+      }
+    }
+    setProgress({ done: waiting.length, total: waiting.length });
+  }
+
+  const print = (of: "all" | "paper") => fetchFile(monthCloseApi.invoicesPdf, { query: { month, of } }, "print");
+  return (
+    <>
+      <Step first icon={FileText} title={t.title} reached={waiting.length === 0}>
+        <Stack gap="sm" style={{ paddingTop: space.sm }}>
+          {problem ? <Notice tone="danger" text={problem} /> : null}
+          {rows.some(({ outdatedInvoices }) => outdatedInvoices > 0) && (
+            <Notice
+              tone="warning"
+              text={t.outdated}
+              action={{ label: t.show, onPress: () => goTo("Documents", { type: "invoice", from, to }) }}
+            />
+          )}
+          {progress && <ProgressBar label={t.title} {...progress} />}
+          {progress && <Text>{t.progress(progress.done, progress.total)}</Text>}
+          <Row>
+            {waiting.length > 0 ? (
+              <Button label={t.issue(waiting.length)} needsNetwork onPress={issueAll} />
+            ) : (
+              <Text muted style={{ flex: 1 }}>
+                {t.allIssued}
+              </Text>
+            )}
+          </Row>
+        </Stack>
+      </Step>
+      <Step icon={Printer} title={t.printTitle} reached={waiting.length === 0}>
+        <Row wrap gap="sm" style={{ paddingTop: space.sm }}>
+          <Button
+            kind="outlined"
+            label={t.paper(onPaper)}
+            disabled={onPaper === 0}
+            needsNetwork
+            onPress={() => print("paper")}
+          />
+          <Button kind="outlined" label={t.all} needsNetwork onPress={() => print("all")} />
+        </Row>
+      </Step>
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+import { traceApi } from "@game-meat/contract/trace";
+import { useRead } from "../../api/reads";
+import type { Params } from "../../navigation/screens";
+import { ChainScreen } from "./chain";
+
+export default function CaptureTraceScreen({ id }: Params<"CaptureTrace">) {
+  return <ChainScreen id={id} read={useRead(traceApi.ofCapture, { params: { id } })} />;
+}

@@ -1,0 +1,86 @@
+import { createHash } from "node:crypto";
+import { createReadStream } from "node:fs";
+import { access } from "node:fs/promises";
+import { pipeline } from "node:stream";
+import { buffer } from "node:stream/consumers";
+import { createGunzip } from "node:zlib";
+import { extract } from "tar-stream";
+import type { Transaction } from "../db/sql";
+import { sha256 } from "../keys";
+import type { Services } from "../services";
+import { ARCHIVE_FORMAT, HEADER, type Progress, SEAL } from "./backup";
+import { appliedMigrations, hashInKey, type StoredTable, storedTables } from "./catalogue";
+
+/** Ends only if the archive is whole and its seal is true. */
+async function* entriesOf(file: string) {
+  const seal = createHash("sha256");
+  let sealed = false;
+  try {
+    for await (const entry of pipeline(createReadStream(file), createGunzip(), extract(), () => {})) {
+      const [{ name }, content] = [entry.header, await buffer(entry)];
+      sealed = name === SEAL && content.toString() === seal.copy().digest("hex");
+      seal.update(name).update(content);
+      if (name !== SEAL) yield { name, content };
+    }
+  } catch (error) {
+    throw new Error(`The archive is damaged (${(error as Error).message}). Nothing was restored.`);
+  }
+  if (!sealed) throw new Error("The archive is damaged (its seal does not match). Nothing was restored.");
+}
+
+/** Reads it through once, so that a damaged archive leaves not even a file behind. */
+async function verify(file: string, known: string[]) {
+  let header: { format: number; version: string; migrations: string[] } | undefined;
+  for await (const { name, content } of entriesOf(file)) if (name === HEADER) header = JSON.parse(content.toString());
+  if (!header) throw new Error("This is no backup: it has no header.");
+  if (header.format > ARCHIVE_FORMAT || header.migrations.some((name) => !known.includes(name)))
+    throw new Error(`This backup is from a newer version of Game Meat Trading (${header.version}). Upgrade first.`);
+  if (header.migrations.length < known.length)
+    throw new Error(`This backup is from version ${header.version}. Restore it with that version, then upgrade.`);
+}
+
+/** Rows go in as they were, so triggers must not log or derive them again, and keys are checked once all are in. */
+async function withoutRules(tx: Transaction, tables: StoredTable[], load: () => Promise<void>) {
+  const keys = await tx<{ owner: string; name: string; definition: string }[]>`
+    select conrelid::regclass::text as owner, conname as name, pg_get_constraintdef(oid) as definition
+    from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`;
+  for (const { owner, name } of keys) await tx`alter table ${tx(owner)} drop constraint ${tx(name)}`;
+  for (const { name } of tables) await tx`alter table ${tx(name)} disable trigger user`;
+  await load();
+  for (const { name } of tables) await tx`alter table ${tx(name)} enable trigger user`;
+  for (const { owner, name, definition } of keys)
+    await tx`alter table ${tx(owner)} add constraint ${tx(name)} ${tx.unsafe(definition)}`;
+}
+
+/** Fills an empty store, all or nothing. */
+export async function restore({ asOwner, files }: Services, file: string, progress: Progress) {
+  await access(file);
+  await asOwner(async (tx) => {
+    await tx`lock table organizations, applications`;
+    if ((await tx`select from organizations union all select from applications limit 1`).length > 0)
+      throw new Error("This store has data already. Restore into an empty one.");
+    progress("Checking the archive…");
+    await verify(file, await appliedMigrations(tx));
+
+    const tables = await storedTables(tx);
+    await withoutRules(tx, tables, async () => {
+      for (const { name } of tables) await tx`delete from ${tx(name)}`;
+      let count = 0;
+      for await (const { name, content } of entriesOf(file)) {
+        const table = tables.find((each) => name.startsWith(`tables/${each.name}/`));
+        const key = name.replace(/^files\//, "");
+        if (table)
+          await tx`
+            insert into ${tx(table.name)} (${tx.unsafe(table.columns.map((column) => `"${column}"`).join())}) overriding system value
+            select ${tx(table.columns)} from json_populate_recordset(null::${tx(table.name)}, ${content.toString()}::text::json)`;
+        else if (hashInKey(key) === sha256(content).toString("hex")) await files.put(key, content);
+        else if (name !== HEADER) progress(`${name} was damaged before it was backed up, and is left out.`);
+        if (++count % 25 === 0) progress(`Restored ${count} parts, now at ${name}`);
+      }
+    });
+    for (const { name, serials } of tables)
+      for (const column of serials)
+        await tx`select setval(pg_get_serial_sequence(${name}, ${column}), coalesce(max(${tx(column)}), 0) + 1, false) from ${tx(name)}`;
+    await tx`analyze`;
+  });
+}

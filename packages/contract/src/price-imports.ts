@@ -1,5 +1,0 @@
-import { refusals } from "./core/refusal";
-
-export const priceImportsApi = {};
-
-export const priceImportRefusals = refusals({});
