@@ -11,6 +11,7 @@ export default defineConfig({
       { test: { name: "unit", include: ["packages/**/*.test.ts", "apps/app/src/**/*.test.ts"] } },
       { test: { name: "postgres", ...server, globalSetup: ["testing/build-workers.ts", "testing/global-setup.ts"] } },
       { test: { name: "embedded", ...server, globalSetup: "testing/build-workers.ts" } },
+      { test: { name: "operations", include: ["operations/*.test.ts"], testTimeout: 300_000, hookTimeout: 180_000 } },
     ],
   },
 });

@@ -24,11 +24,14 @@ async function serveTiles() {
   return server;
 }
 
-/** The built product in a process of its own, on an empty embedded database. */
+export const runCommand = async (env, ...args) =>
+  (await promisify(execFile)(process.execPath, [CLI, ...args], { env })).stdout;
+
+/** The built product in a process of its own: on an empty embedded database, unless the variables name a store. */
 export async function startProduct({ command = "serve", variables = {} } = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), "game-meat-"));
   const [port, tiles] = await Promise.all([freePort(), serveTiles()]);
-  const url = `http://localhost:${port}`;
+  const url = `http://localhost:${variables.PORT ?? port}`;
   const TILE_URL = `http://127.0.0.1:${tiles.address().port}/{z}/{x}/{y}.png`;
   const env = {
     PATH: process.env.PATH,
@@ -47,7 +50,7 @@ export async function startProduct({ command = "serve", variables = {} } = {}) {
   await waitFor(() => server.exitCode === null && fetch(`${url}/api/health`));
   if (server.exitCode !== null) throw new Error(`The server did not start. ${output}`);
 
-  const cli = async (...args) => (await promisify(execFile)(process.execPath, [CLI, ...args], { env })).stdout;
+  const cli = (...args) => runCommand(env, ...args);
   return {
     url,
     cli,

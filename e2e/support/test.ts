@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import { test as base, expect } from "@playwright/test";
 import { createProcessor, PASSWORD } from "../../testing/processor";
 import { startProduct } from "../../testing/product";
@@ -83,3 +84,9 @@ export const loseNextReply = (page, url, method = "POST") => {
     await route.abort();
   });
 };
+
+/** The bytes of the file that an action makes the browser save. */
+export async function downloadOf(page, action) {
+  const [download] = await Promise.all([page.waitForEvent("download"), action()]);
+  return readFileSync(await download.path());
+}

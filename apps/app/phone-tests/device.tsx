@@ -32,6 +32,11 @@ jest.mock("expo-camera", () => ({
 }));
 
 jest.mock("react-native-maps", () => ({ __esModule: true, default: "NativeMap", Marker: "Marker" }));
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("react-native-webview", () => ({ __esModule: true, default: "WebView" }));
 
 const { Linking, Share } = require("react-native");

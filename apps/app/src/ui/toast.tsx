@@ -39,4 +39,4 @@ function ToastBody({ props }: ToastConfigParams<NoticeProps>) {
 // The library parks a hidden toast off screen, where a screen reader would still find it.
 const config: ToastConfig = { notice: (params) => (params.isVisible ? <ToastBody {...params} /> : null) };
 
-export const ToastHost = () => <Toast config={config} topOffset={useSafeAreaInsets().top + space.sm} />;
+export const ToastHost = () => <Toast type="notice" config={config} topOffset={useSafeAreaInsets().top + space.sm} />;

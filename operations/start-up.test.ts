@@ -1,0 +1,33 @@
+import { applicationsApi } from "@game-meat/contract/applications";
+import { afterAll, expect, test } from "vitest";
+import { clientOf } from "../testing/client";
+import { runCommand, startProduct } from "../testing/product";
+import { freePort } from "../testing/wait";
+
+const product = await startProduct();
+afterAll(product.stop);
+
+test("a wrong setting or an unreachable database stops start-up with one line", async () => {
+  const DATABASE_URL = `postgres://nobody@127.0.0.1:${await freePort()}/none`;
+  for (const [variables, cause] of [
+    [{ PORT: "many" }, /PORT/],
+    [{ S3_BUCKET: "files" }, /S3_ENDPOINT/],
+    [{ DATABASE_URL }, /database/i],
+  ]) {
+    const { code, stderr } = await runCommand(variables, "serve").catch((failure) => failure);
+    expect([code, stderr.trim().split("\n")]).toEqual([1, [expect.stringMatching(cause)]]);
+  }
+});
+
+test("an application makes no account until the operator approves it, and a flood is refused", async () => {
+  const body = { name: "架空ジビエ", contactName: "架空 花子", email: "hanako@example.com" };
+  const apply = () => clientOf(product.url)(applicationsApi.apply, { body });
+  await apply();
+  expect(await product.cli("org", "list")).not.toContain(body.name);
+  const [id] = (await product.cli("applications", "list", "--json")).match(/[0-9a-f-]{36}/);
+  expect(await product.cli("applications", "approve", id)).toContain("/invite/");
+  expect(await product.cli("org", "list")).toContain(body.name);
+
+  const flood = await Promise.allSettled(Array.from({ length: 30 }, apply));
+  expect(flood.map(({ reason }) => reason?.status)).toContain(429);
+});
