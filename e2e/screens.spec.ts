@@ -25,46 +25,78 @@ async function screensOf(url, role) {
   const { accessToken, user } = await clientOf(url)(demoApi.signIn, { body: { role } });
   const call = clientOf(url, accessToken);
   const first = async (route, query) => (await call(route, { query })).items[0];
-  const processed = await first(capturesApi.list, { status: "processed" });
+  const { id, hunter } = await first(capturesApi.list, { status: "processed" });
   const document = await first(documentsApi.list, {});
-  const common = ["", "captures", `captures/${processed.id}`, "prices", "documents", `documents/${document.id}`];
-  if (role === "hunter")
-    return [...common, "captures/new", "history", "payments", "notifications", "more", `bank-accounts/${user.id}`];
-
+  if (role === "hunter") {
+    const registered = await first(capturesApi.list, { status: "registered" });
+    return [
+      ...["", "captures", `captures/${id}`, "captures/new", `captures/${registered.id}/edit`, "captures/qr"],
+      ...["prices", "documents", `documents/${document.id}`, "history", "payments", `bank-accounts/${user.id}`],
+      ...["notifications", "more", "account", "account/password"],
+    ];
+  }
   const lot = await first(lotsApi.list, {});
-  const stages = ["reception", "grading", "butchering", "trace"].map((stage) => `captures/${processed.id}/${stage}`);
-  const lots = ["lots", "lots/new", `lots/${lot.id}`, `lots/${lot.id}/trace`];
-  if (role === "staff") return [...common, ...stages, ...lots, "walk-in", "search", "documents/new"];
-  const office = ["analysis", "month-close", "payments", "exports", "change-log", "hunters", "hunters/import"];
-  return ["", "captures", ...lots, ...office, "prices/edit", "prices/tax-rates", "organization"];
+  if (role === "staff")
+    return [
+      ...["", "scan", "walk-in", "search", "documents/new", `recalls/${id}`, `captures/${id}`],
+      ...["reception", "grading", "butchering", "trace"].map((stage) => `captures/${id}/${stage}`),
+      ...["lots", "lots/new", `lots/${lot.id}`, `lots/${lot.id}/edit`, `lots/${lot.id}/trace`],
+    ];
+  return [
+    ...["", "captures", "analysis", "month-close", "payments", "exports", "change-log", "organization"],
+    ...["hunters", "hunters/import", "staff", "people/new", `people/${hunter.id}`, `people/${hunter.id}/edit`],
+    ...["edit", "history", "ranks-and-parts", "tax-rates"].map((screen) => `prices/${screen}`),
+  ];
+}
+
+/** Runs in the page. Lists the text that is cut off at the right edge, where no sideways scrolling can reach it. */
+function cutOffText(scale) {
+  const texts = [...document.querySelectorAll("[dir=auto]")].filter((each) => each.checkVisibility());
+  const sizes = texts.map((each) => Number.parseFloat(getComputedStyle(each).fontSize) * scale);
+  for (const [at, { style }] of texts.entries()) Object.assign(style, { fontSize: `${sizes[at]}px`, lineHeight: 1.4 });
+  const scrolls = (node) => !!node && (getComputedStyle(node).overflowX === "auto" || scrolls(node.parentElement));
+  return texts
+    .filter((each) => each.getBoundingClientRect().right > innerWidth + 1 && !scrolls(each))
+    .map(({ textContent }) => textContent);
+}
+
+async function inspect(page, path, picture) {
+  await page.goto(`/${path}`, { waitUntil: "networkidle" });
+  const name = path.replace(/[0-9a-f-]{36}/, "one").replaceAll("/", "-") || "home";
+  const viewport = page.viewportSize();
+  for (const colorScheme of ["dark", "light"]) {
+    await page.emulateMedia({ colorScheme });
+    await page.screenshot({ path: picture(`${name}-${colorScheme}.png`) });
+    const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(["wcag2a", "wcag2aa"]).analyze();
+    const found = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`);
+    expect.soft(found, `${name}, ${colorScheme}`).toEqual([]);
+  }
+
+  await page.setViewportSize({ width: 320, height: 700 });
+  await page.screenshot({ path: picture(`${name}-narrow.png`) });
+  expect.soft(await page.evaluate(() => document.documentElement.scrollWidth), name).toBe(320);
+  expect.soft(await page.evaluate(cutOffText, 1), `${name} at 320 px`).toEqual([]);
+  await page.setViewportSize(PHONE.viewport);
+  expect.soft(await page.evaluate(cutOffText, 2), `${name} at 200% text`).toEqual([]);
+  await page.screenshot({ path: picture(`${name}-large.png`) });
+  await page.setViewportSize(viewport);
 }
 
 const VIEWS = [
-  { role: "hunter", language: "ja", colorScheme: "light", ...PHONE, viewport: { width: 320, height: 700 } },
-  { role: "staff", language: "en", colorScheme: "dark", ...PHONE },
-  { role: "admin", language: "ja", colorScheme: "light", ...DESKTOP },
+  { role: "hunter", language: "ja", ...PHONE },
+  { role: "staff", language: "en", ...PHONE },
+  { role: "admin", language: "ja", ...DESKTOP },
 ];
 
-test.describe.configure({ mode: "default", timeout: 300_000 });
+test.describe.configure({ timeout: 400_000 });
 
 for (const { role, language, ...view } of VIEWS) {
-  test(`the ${role}'s screens fit ${view.viewport.width} px and meet WCAG AA`, async ({ product, open }, info) => {
+  test(`the ${role}'s screens meet WCAG AA, and fit 320 px and 200% text`, async ({ product, open }, info) => {
     const page = await open(undefined, "/", { ...view, locale: language });
+    const picture = (name) => info.outputPath(`${role}-${name}`);
+    if (role === "hunter") for (const path of ["apply", "invite", "sign-in"]) await inspect(page, path, picture);
     await button(page, new RegExp(`^${ROLE_NAMES[role][language]}`)).click();
     await expect(page).not.toHaveURL(/sign-in/);
-
-    for (const path of await screensOf(product.url, role)) {
-      await page.goto(`/${path}`, { waitUntil: "networkidle" });
-      const name = path.replace(/[0-9a-f-]{36}/, "one").replaceAll("/", "-") || "home";
-      await page.screenshot({ path: info.outputPath(`${role}-${name}.png`) });
-      const { violations } = await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]).analyze();
-      expect
-        .soft(
-          violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`),
-          name,
-        )
-        .toEqual([]);
-      expect.soft(await page.evaluate(() => document.documentElement.scrollWidth), name).toBe(view.viewport.width);
-    }
+    for (const path of await screensOf(product.url, role)) await inspect(page, path, picture);
   });
 }

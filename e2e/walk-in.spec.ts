@@ -16,7 +16,7 @@ test("a walk-in is received, and merged with the hunter's own record when that t
   await expect(seen(staff, "Carcass 40.0 kg")).toBeVisible();
 
   await p.registered({ capturedAt: new Date(Date.now() - 3_600_000).toISOString() });
-  await button(staff, /^Merge/).click();
-  await confirm(staff, /Confirm|Merge/);
+  await button(staff, "Same animal: merge them").click();
+  await confirm(staff);
   await expect.poll(async () => (await p.hunter.call(capturesApi.list)).items).toMatchObject([{ status: "received" }]);
 });

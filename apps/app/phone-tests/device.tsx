@@ -1,7 +1,7 @@
 // Stand-ins for the phone's hardware and its system services. Everything above them is the app's own code.
 Object.assign(globalThis, realNetwork);
 
-globalThis.device = { keychain: new Map(), launchUrl: null, camera: null, shared: [] };
+globalThis.device = { keychain: new Map(), launchUrl: null, camera: null, shared: [], render: null };
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -28,6 +28,17 @@ jest.mock("expo-camera", () => ({
   CameraView: ({ onBarcodeScanned }) => {
     globalThis.device.camera = (data) => onBarcodeScanned({ data });
     return null;
+  },
+}));
+
+jest.mock("expo-print", () => ({
+  printToFileAsync: async ({ html }) => ({ uri: globalThis.device.render(html) }),
+}));
+jest.mock("expo-file-system", () => ({
+  File: class {
+    constructor(content) {
+      this.bytes = async () => new Uint8Array(content);
+    }
   },
 }));
 

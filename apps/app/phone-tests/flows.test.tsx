@@ -1,4 +1,5 @@
 import { capturesApi } from "@game-meat/contract/captures";
+import { documentsApi } from "@game-meat/contract/documents";
 import { usersApi } from "@game-meat/contract/users";
 import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
@@ -6,6 +7,7 @@ import { createProcessor, PASSWORD, unique } from "../../../testing/processor";
 import { startProduct } from "../../../testing/product";
 import { signOut } from "../src/api/session";
 import { App } from "../src/app";
+import { goTo } from "../src/navigation/use-navigate";
 import { serverChoice } from "../src/platform/server-address";
 
 configure({ asyncUtilTimeout: 30_000 });
@@ -91,6 +93,24 @@ test("staff scan, receive and grade", async () => {
   await save();
   await screen.findByText("Carcass 40.0 kg");
   expect((await p.staff.call(capturesApi.get, { params: { id } })).purchase.totalYen).toBe(14_580);
+});
+
+test("the PDF that the phone renders becomes the document's file", async () => {
+  const { id } = await p.graded();
+  const rendered = await p.staff.call(documentsApi.previewPdf, { body: { type: "slip", captureIds: [id] } });
+  device.render = jest.fn(() => rendered);
+  await signIn(p.staff);
+  await screen.findByText("Awaiting butchering");
+  act(() => goTo("NewDocument", { captureId: id }));
+  await screen.findByText(/1 deliver/);
+  await press("Issue");
+  await screen.findByText("Issue this document?");
+  await press("Issue");
+  await screen.findByText("Open the PDF");
+
+  const [slip] = (await p.staff.call(documentsApi.list)).items;
+  expect(device.render).toHaveBeenCalledWith(expect.stringContaining(slip.number));
+  expect((await p.hunter.call(documentsApi.pdf, { params: slip })).equals(rendered)).toBe(true);
 });
 
 test("an admin adds a hunter and shares the invite", async () => {

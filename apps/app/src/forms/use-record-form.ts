@@ -81,7 +81,9 @@ export function useRecordForm<Values extends FieldValues, R extends Route>(
   const [saving, setSaving] = useState(false);
   const busy = useRef(false);
 
-  useEffect(() => void loadValidator(), []);
+  // With no dialog to come first, the server answers as soon as the validator would. That keeps it out of sign-in.
+  const checksShape = options.confirm !== null;
+  useEffect(() => void (checksShape && loadValidator()), [checksShape]);
 
   function showProblems(problems: Record<string, string>, otherwise?: string) {
     const placed = [...fields.keys()].filter((field) => problems[field]);
@@ -95,7 +97,7 @@ export function useRecordForm<Values extends FieldValues, R extends Route>(
   async function prepare(notice?: string, annotate = (rows: SummaryRow[]) => rows) {
     const { route, request, confirm } = latest.current;
     const values = drafted.read();
-    const { input, unreadable, misshapen } = await checkRequest(route, (take) => request(values, take));
+    const { input, unreadable, misshapen } = await checkRequest(route, (take) => request(values, take), checksShape);
     const problems = Object.entries<Wording>({ ...misshapen, ...unreadable }).map(([field, wording]) => [
       field,
       wording[language],

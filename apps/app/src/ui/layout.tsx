@@ -22,7 +22,8 @@ export const Row = ({ gap, grow, wrap, style, ...props }: SpacedProps & { wrap?:
   <View
     {...props}
     style={[
-      { flexDirection: "row", alignItems: "center", flexWrap: wrap ? "wrap" : "nowrap" },
+      { flexDirection: "row", alignItems: "center" },
+      wrap && { flexWrap: "wrap", maxWidth: "100%" },
       spacing(gap, grow),
       style,
     ]}

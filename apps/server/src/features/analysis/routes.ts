@@ -2,4 +2,4 @@ import { analysisApi } from "@game-meat/contract/analysis";
 import { implement } from "../../http/handlers";
 import { analysisJson } from "./queries";
 
-export const analysisRoutes = implement(analysisApi, { get: ({ query, db }) => db.read(analysisJson(query)) });
+export const analysisRoutes = implement(analysisApi, { get: ({ query, db }) => db.readPeriod(analysisJson(query)) });
