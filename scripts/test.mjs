@@ -44,7 +44,7 @@ const suites = [
   { name: "phone", command: ["npx", "jest", "--forceExit"], cwd: "apps/app" },
   { name: "phone-build", command: ["npm", "run", "-s", "build:phone"] },
   { name: "browser", command: ["npx", "playwright", "test"], needs: ["Chromium", "Poppler"] },
-  { name: "operations", command: vitest("operations"), needs: ["Postgres", "SeaweedFS"] },
+  { name: "operations", command: vitest("operations"), needs: ["Postgres", "Poppler", "SeaweedFS"] },
 ];
 
 const chosen = process.argv.slice(2);

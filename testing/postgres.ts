@@ -33,19 +33,27 @@ export async function startPostgres() {
     "fsync=off",
     "timezone=America/Los_Angeles",
   ];
-  const server = spawn(
-    join(bin, "postgres"),
-    ["-D", folder, "-p", `${port}`, ...settings.flatMap((setting) => ["-c", setting])],
-    options,
-  );
+  const launch = () =>
+    spawn(
+      join(bin, "postgres"),
+      ["-D", folder, "-p", `${port}`, ...settings.flatMap((setting) => ["-c", setting])],
+      options,
+    );
+  let server = launch();
+  const halt = () => server.kill("SIGINT") && once(server, "exit");
   const superuserUrl = `postgres://postgres@127.0.0.1:${port}/postgres`;
   await waitFor(() => asSuperuser(superuserUrl, (sql) => sql`create role owner login createrole`));
 
   return {
     superuserUrl,
+    async whileDown(work) {
+      await halt();
+      await work().finally(() => {
+        server = launch();
+      });
+    },
     async stop() {
-      server.kill("SIGINT");
-      await once(server, "exit");
+      await halt();
       rmSync(folder, { recursive: true, force: true });
     },
   };

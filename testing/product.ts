@@ -50,7 +50,8 @@ export async function startProduct({ command = "serve", variables = {} } = {}) {
   await waitFor(() => server.exitCode === null && fetch(`${url}/api/health`));
   if (server.exitCode !== null) throw new Error(`The server did not start. ${output}`);
 
-  const cli = (...args) => runCommand(env, ...args);
+  // The demo picks a folder of its own.
+  const cli = (...args) => runCommand({ ...env, DATA_DIR: /^Data: (.*)$/m.exec(output)?.[1] ?? env.DATA_DIR }, ...args);
   return {
     url,
     cli,
@@ -58,8 +59,8 @@ export async function startProduct({ command = "serve", variables = {} } = {}) {
     createOrganization: async ({ name, loginId, language }) =>
       JSON.parse(await cli("org", "create", "--name", name, "--admin", loginId, "--language", language, "--json"))
         .invite,
-    async stop() {
-      server.kill("SIGKILL");
+    async stop(signal = command === "demo" ? "SIGTERM" : "SIGKILL") {
+      server.kill(signal);
       await once(server, "exit");
       tiles.close();
       rmSync(dataDir, { recursive: true, force: true });

@@ -23,6 +23,8 @@ export async function serve(services: Services) {
 
   async function stop() {
     stopChores();
+    // A request in flight would otherwise leave its connection open until keep-alive runs out.
+    setInterval(() => server.server.closeIdleConnections(), 100).unref();
     await Promise.all([server.close(), stopCommands?.()]);
     await services.close();
   }

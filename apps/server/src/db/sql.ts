@@ -15,7 +15,8 @@ export const driverOptions = {
     instant: {
       to: 1184,
       from: [1184],
-      serialize: (at: string | Date) => new Date(at).toISOString(),
+      // Text goes as it is, so that Postgres is the one to refuse what is no time.
+      serialize: (at: string | Date) => (typeof at === "string" ? at : at.toISOString()),
       parse: (at: string) => new Date(at).toISOString(),
     },
     total: { to: 20, from: [20], serialize: String, parse: Number },
