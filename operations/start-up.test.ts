@@ -4,8 +4,8 @@ import { clientOf } from "../testing/client";
 import { runCommand, startProduct } from "../testing/product";
 import { freePort } from "../testing/wait";
 
-const product = await startProduct();
-afterAll(product.stop);
+const product = await startProduct({ variables: { PUBLIC_URL: "https://gibier.example" } });
+afterAll(() => product.stop());
 
 test("a wrong setting or an unreachable database stops start-up with one line", async () => {
   const DATABASE_URL = `postgres://nobody@127.0.0.1:${await freePort()}/none`;
@@ -21,13 +21,16 @@ test("a wrong setting or an unreachable database stops start-up with one line", 
 
 test("an application makes no account until the operator approves it, and a flood is refused", async () => {
   const body = { name: "架空ジビエ", contactName: "架空 花子", email: "hanako@example.com" };
-  const apply = () => clientOf(product.url)(applicationsApi.apply, { body });
+  const apply = (client = "192.0.2.1") =>
+    clientOf(product.url)(applicationsApi.apply, { body, headers: { "x-forwarded-for": client } });
   await apply();
   expect(await product.cli("org", "list")).not.toContain(body.name);
   const [id] = (await product.cli("applications", "list", "--json")).match(/[0-9a-f-]{36}/);
-  expect(await product.cli("applications", "approve", id)).toContain("/invite/");
+  expect(await product.cli("applications", "approve", id)).toContain("https://gibier.example/invite/");
   expect(await product.cli("org", "list")).toContain(body.name);
 
-  const flood = await Promise.allSettled(Array.from({ length: 30 }, apply));
+  const flood = await Promise.allSettled(Array.from({ length: 30 }, () => apply()));
   expect(flood.map(({ reason }) => reason?.status)).toContain(429);
+  // Behind a proxy, another client is not taken for the one that flooded.
+  await apply("192.0.2.2");
 });
