@@ -17,6 +17,8 @@ export async function startSeaweed() {
   const flags = ["-dir=.", "-ip=127.0.0.1", "-s3", "-s3.config=s3.json", "-volume.max=20", `-s3.port=${port}`];
   flags.push("-master.volumeSizeLimitMB=64", "-volume.minFreeSpace=0", `-s3.port.grpc=${await freePort()}`);
   flags.push("-ip.bind=127.0.0.1", "-master.telemetry=false");
+  // Its table catalogue has a fixed port, which two stores cannot share.
+  flags.push("-s3.port.iceberg=0");
   for (const part of ["master", "volume", "filer"])
     flags.push(`-${part}.port=${await freePort()}`, `-${part}.port.grpc=${await freePort()}`);
   const weed = spawn("weed", ["server", ...flags], { cwd: folder, stdio: "ignore" });
