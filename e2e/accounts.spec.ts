@@ -94,3 +94,14 @@ test("the next person at a device sees neither the records nor the drafts of the
   await changeTo(p.hunter);
   await expect(seen(page, "秘密の谷")).toBeVisible();
 });
+
+test("a shared tablet changes user by name and password", async ({ p, open }) => {
+  const tablet = await open(p.staff);
+  await button(tablet, "Switch user").click();
+  await signIn(tablet, p.admin);
+  await button(tablet, "Switch user").click();
+  await tablet.getByRole("radio", { name: "見本 花子" }).click();
+  await expect(field(tablet, "Login ID or e-mail")).toHaveValue(p.staff.loginId);
+  await expect(field(tablet, "Password")).toBeEmpty();
+  await expect(field(tablet, "Password")).toBeFocused();
+});

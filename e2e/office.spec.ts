@@ -1,7 +1,7 @@
 import { documentsApi } from "@game-meat/contract/documents";
 import { organizationApi } from "@game-meat/contract/organization";
 import { textOf } from "../testing/pdf";
-import { button, confirm, DESKTOP, downloadOf, expect, save, seen, test } from "./support/test";
+import { button, confirm, DESKTOP, downloadOf, expect, field, save, seen, test } from "./support/test";
 
 const NUMBER = "T1234567890123";
 
@@ -46,4 +46,21 @@ test("an office's list of hunters is previewed, then added", async ({ p, open })
   await save(admin, "Add 1 hunters");
   await expect(admin).toHaveURL(/\/hunters$/);
   await expect(seen(admin, "見本 髙志")).toBeVisible();
+});
+
+test("prices come into the grid from a file and from a pasted block", async ({ p, open }) => {
+  const admin = await open(p.admin, "/prices/edit", { ...DESKTOP, permissions: ["clipboard-write"] });
+  const chooser = admin.waitForEvent("filechooser");
+  await button(admin, "Import xlsx or CSV").click();
+  const buffer = Buffer.from('Species,Part,Prime\r\nDeer,Loin,"3,200"\r\n');
+  await (await chooser).setFiles({ name: "prices.csv", mimeType: "text/csv", buffer });
+  await expect(field(admin, "Prime Loin")).toHaveValue(/^3,?200$/);
+
+  await field(admin, "Prime Thigh").click();
+  await admin.evaluate(() => navigator.clipboard.writeText("1,600\t1,300\r\n"));
+  await admin.keyboard.press("ControlOrMeta+V");
+  await expect(field(admin, `${p.ranks[1].name} Thigh`)).toHaveValue(/^1,?300$/);
+  await save(admin);
+  await expect(admin).not.toHaveURL(/edit/);
+  expect((await p.graded({}, { receivedAt: new Date().toISOString() })).purchase.subtotalYen).toBe(14_400);
 });
