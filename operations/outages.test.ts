@@ -3,20 +3,24 @@ import { once } from "node:events";
 import { connect, createServer } from "node:net";
 import { api } from "@game-meat/contract/api";
 import postgres from "postgres";
-import sharp from "sharp";
-import { afterAll, expect, test } from "vitest";
+import { afterAll, expect, onTestFinished, test } from "vitest";
+import { smallPhoto } from "../testing/examples";
 import { createDatabase, startPostgres } from "../testing/postgres";
-import { createProcessor } from "../testing/processor";
+import { createProcessor, PASSWORD } from "../testing/processor";
 import { startProduct } from "../testing/product";
 import { startSeaweed } from "../testing/seaweed";
 import { listen } from "../testing/socket";
 import { waitFor } from "../testing/wait";
 
 const [cluster, s3] = await Promise.all([startPostgres(), startSeaweed()]);
-let storeIsUp = true;
+let store = "up";
 const cable = createServer((near) => {
   const far = connect(new URL(s3.variables.S3_ENDPOINT).port, "127.0.0.1");
-  near.on("data", (bytes) => (storeIsUp ? far.write(bytes) : near.destroy()));
+  near.on("data", (bytes) => {
+    if (store === "up") far.write(bytes);
+    else if (store === "down") near.destroy();
+    else near.end("HTTP/1.1 507 Insufficient Storage\r\ncontent-length: 0\r\nconnection: close\r\n\r\n");
+  });
   far.pipe(near);
   for (const end of [near, far]) end.on("error", () => near.destroy()).on("close", () => far.destroy());
 }).listen(0, "127.0.0.1");
@@ -51,17 +55,60 @@ test("while Postgres is down the answer is clear, and saves and live events retu
   socket.close();
 });
 
-test("while the file store is down a photo is refused, and records are still saved", async () => {
-  const body = await sharp({ create: { width: 8, height: 8, channels: 3, background: "green" } })
-    .jpeg()
-    .toBuffer();
-  const photo = { params: { id: randomUUID() }, body };
-  storeIsUp = false;
-  await expect(p.hunter.call(api.photos.upload, photo)).rejects.toMatchObject(UNAVAILABLE);
+test.for([
+  ["down", UNAVAILABLE],
+  ["full", { status: 507, code: "storage_full" }],
+])("while the file store is %s a photo is refused, and records are still saved", async ([state, refusal]) => {
+  const photo = { params: { id: randomUUID() }, body: await smallPhoto() };
+  store = state;
+  await expect(p.hunter.call(api.photos.upload, photo)).rejects.toMatchObject(refusal);
   expect((await p.graded()).status).toBe("graded");
-  storeIsUp = true;
+  store = "up";
   await p.hunter.call(api.photos.upload, photo);
   expect(await product.cli("check")).toContain("All records and files hold");
+});
+
+test("the log is JSON, and has no secret, position or search in it, even when a save fails", async () => {
+  const own = { ...variables, LOG_LEVEL: "debug", DATABASE_URL: await createDatabase(cluster.superuserUrl) };
+  const server = await startProduct({ variables: own });
+  onTestFinished(() => server.stop());
+  const { hunter, admin, registered } = await createProcessor(server);
+  const site = { lat: 35.654321, lng: 134.123456, placeName: "秘密の沢" };
+  await registered(site);
+  await hunter.call(api.captures.list, { query: { search: "hidden-valley" } });
+  const { tileUrl } = await hunter.call(api.map.source);
+  await fetch(server.url + tileUrl.replace("{z}/{x}/{y}", "15/28591/12903"));
+  const { invite } = await admin.call(api.users.create, {
+    body: { role: "staff", displayName: "見本", loginId: "new" },
+  });
+  await fetch(`${server.url}/invite/${invite.code}`);
+
+  const sql = postgres(own.DATABASE_URL, { max: 1 });
+  await sql`create function fault() returns trigger language plpgsql as $$ begin raise 'cannot save %', new; end $$`;
+  await sql`create trigger fault before insert on captures for each row execute function fault()`;
+  await sql.end();
+  await expect(registered(site)).rejects.toMatchObject({ status: 500 });
+
+  await waitFor(() => expect(server.output()).toContain('"status":500'));
+  const lines = server
+    .output()
+    .trim()
+    .split("\n")
+    .filter((line) => !/^(Game Meat Trading|Data:|Set up)/.test(line));
+  expect(lines.map((line) => JSON.parse(line))).toContainEqual(
+    expect.objectContaining({ msg: "request failed", code: "P0001", route: "/api/captures" }),
+  );
+  const { accessToken, refreshToken } = hunter.session;
+  for (const secret of [
+    ...Object.values(site),
+    "hidden-valley",
+    "28591/",
+    invite.code,
+    PASSWORD,
+    accessToken,
+    refreshToken,
+  ])
+    expect(server.output()).not.toContain(`${secret}`);
 });
 
 test("a shutdown finishes the request in flight, without waiting out keep-alive", { timeout: 60_000 }, async () => {

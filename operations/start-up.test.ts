@@ -34,3 +34,14 @@ test("an application makes no account until the operator approves it, and a floo
   // Behind a proxy, another client is not taken for the one that flooded.
   await apply("192.0.2.2");
 });
+
+test("every page forbids inline and foreign script, and no reply invites another site in", async () => {
+  for (const path of ["/", "/captures/new", "/map/index.html", "/p/unknown", "/api/health"]) {
+    const { headers } = await fetch(product.url + path, { headers: { origin: "https://elsewhere.example" } });
+    expect(headers.get("access-control-allow-origin")).toBeNull();
+    if (path.startsWith("/api")) continue;
+    expect(headers.get("content-security-policy").split(";"), path).toEqual(
+      expect.arrayContaining(["default-src 'self'", "script-src 'self' 'wasm-unsafe-eval'", "frame-ancestors 'self'"]),
+    );
+  }
+});

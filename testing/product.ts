@@ -1,6 +1,6 @@
 import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdtempSync, rmSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { createServer } from "node:http";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -54,6 +54,8 @@ export async function startProduct({ command = "serve", variables = {} } = {}) {
   const cli = (...args) => runCommand({ ...env, DATA_DIR: /^Data: (.*)$/m.exec(output)?.[1] ?? env.DATA_DIR }, ...args);
   return {
     url,
+    /** The most memory that the process has held so far. Linux only. */
+    peakMb: () => Math.round(/VmHWM:\s*(\d+)/.exec(readFileSync(`/proc/${server.pid}/status`, "utf8"))[1] / 1024),
     cli,
     output: () => output,
     createOrganization: async ({ name, loginId, language }) =>

@@ -3,6 +3,7 @@ import { backUpDaily } from "./archive/daily";
 import { asSystem } from "./db/database";
 import { SESSION_IDLE_DAYS } from "./features/auth/sessions";
 import { confirmBySilence, renderMissingFiles } from "./features/documents/chores";
+import { forLog } from "./http/errors";
 import type { Services } from "./services";
 
 const FIRST_AFTER_MS = 60_000;
@@ -35,7 +36,7 @@ export function keepHouse(services: Services, log: FastifyBaseLogger) {
       try {
         await chore(services);
       } catch (error) {
-        log.error({ chore: chore.name, cause: (error as Error).message }, "housekeeping failed");
+        log.error({ chore: chore.name, ...forLog(error) }, "housekeeping failed");
       }
     }
   }

@@ -18,11 +18,12 @@ export interface Services extends Connection {
   demoPeople?: SignedInUser[];
 }
 
-export async function openServices(settings: Settings): Promise<Services> {
+/** The database is brought up to date first, or only as far as the `migrations` that are named. */
+export async function openServices(settings: Settings, migrations?: string[]): Promise<Services> {
   const { databaseUrl, dataDir } = settings;
   const connection = await (databaseUrl
-    ? connectPostgres(databaseUrl, settings.databaseOwnerUrl)
-    : connectEmbedded(dataDir));
+    ? connectPostgres(databaseUrl, settings.databaseOwnerUrl, migrations)
+    : connectEmbedded(dataDir, migrations));
   return {
     ...connection,
     settings,

@@ -1,5 +1,5 @@
 import { ADMINS, STAFF } from "@game-meat/domain/roles";
-import { capture } from "./captures";
+import { capture } from "./capture-record";
 import { route } from "./core/route";
 import { grams, gramsOrZero, id, listOf, pastInstant, revision, text } from "./core/shapes";
 

@@ -1,13 +1,7 @@
-import { AGE_CLASSES, MEAT_USES, METHODS, PURPOSE_NAMES, SEXES, SPECIES, STATUSES } from "@game-meat/domain/animals";
-import { type Hygiene, QUESTIONS } from "@game-meat/domain/hygiene";
+import { AGE_CLASSES, METHODS, PURPOSE_NAMES, SEXES, SPECIES, STATUSES } from "@game-meat/domain/animals";
 import { EVERYONE } from "@game-meat/domain/roles";
-import {
-  CONDITION_NAMES,
-  INSPECTION_NAMES,
-  RESTRICTION_NAMES,
-  RESULT_NAMES,
-  TEST_NAMES,
-} from "@game-meat/domain/safety";
+import { CONDITION_NAMES } from "@game-meat/domain/safety";
+import { capture, captureSummary, hygiene } from "./capture-record";
 import { refusals } from "./core/refusal";
 import { route } from "./core/route";
 import {
@@ -15,10 +9,8 @@ import {
   day,
   filledText,
   grams,
-  gramsOrZero,
   type Infer,
   id,
-  instant,
   keyOf,
   listOf,
   month,
@@ -29,26 +21,12 @@ import {
   pageQuery,
   partial,
   pastInstant,
-  person,
   queryFlag,
   revision,
-  signedYen,
   text,
-  totalGrams,
-  yen,
-  yielding,
 } from "./core/shapes";
 
 export const MAX_PHOTOS = 3;
-
-const hygiene = yielding<Hygiene>(
-  Object.fromEntries(
-    QUESTIONS.map(([key, { answers }]) => [
-      `${key}?`,
-      answers === "text" ? filledText(50) : answers === "instant" ? pastInstant : keyOf(answers),
-    ]),
-  ),
-);
 
 export const captureFields = object({
   species: oneOf(SPECIES),
@@ -70,101 +48,6 @@ export const captureFields = object({
   "hygiene?": hygiene,
   "photoIds?": listOf(id, { max: MAX_PHOTOS }),
 });
-
-const receptionSummary = object({
-  id,
-  revision,
-  receivedAt: instant,
-  carcassGrams: grams,
-  tagNumber: "number.integer",
-});
-const purchaseSummary = object({ id, revision, subtotalYen: yen, taxYen: yen, totalYen: yen });
-const butcheringSummary = object({ id, revision, yieldPct: "number", leftGrams: totalGrams });
-
-/** A row of a list. A stage that the animal has not reached is null. */
-export const captureSummary = object({
-  id,
-  code: "string",
-  status: oneOf(STATUSES),
-  condition: nullable(keyOf(CONDITION_NAMES)),
-  species: oneOf(SPECIES),
-  speciesOther: "string | null",
-  capturedAt: instant,
-  placeName: "string",
-  meshCode: "string | null",
-  hunter: person,
-  reception: nullable(receptionSummary),
-  purchase: nullable(purchaseSummary),
-  butchering: nullable(butcheringSummary),
-});
-export type CaptureSummary = Infer<typeof captureSummary>;
-
-const purchase = object({
-  ...purchaseSummary,
-  rankId: id,
-  rankName: "string",
-  use: oneOf(MEAT_USES),
-  priceVersionId: id,
-  taxPercent: "number.integer",
-  gradedAt: instant,
-  gradedBy: "string",
-  parts: listOf({ partTypeId: id, name: "string", wholeCarcass: "boolean", grams, yenPerKg: yen, lineYen: yen }),
-  adjustments: listOf({ label: "string", yen: signedYen }),
-});
-export type Purchase = Infer<typeof purchase>;
-
-const restriction = object({
-  id,
-  kind: keyOf(RESTRICTION_NAMES),
-  reason: "string",
-  test: nullable(keyOf(TEST_NAMES)),
-  /** Null for the whole animal. */
-  grams: nullable(grams),
-  result: nullable(keyOf(RESULT_NAMES)),
-  closingNote: "string",
-  placedAt: instant,
-  placedBy: "string",
-  closedAt: nullable(instant),
-  closedBy: "string | null",
-});
-export type Restriction = Infer<typeof restriction>;
-
-export const capture = object({
-  ...captureSummary,
-  revision,
-  lat: "number | null",
-  lng: "number | null",
-  method: oneOf(METHODS),
-  sex: oneOf(SEXES),
-  ageClass: oneOf(AGE_CLASSES),
-  estimatedGrams: nullable(grams),
-  notes: "string",
-  photoIds: listOf(id),
-  municipality: "string | null",
-  purpose: nullable(keyOf(PURPOSE_NAMES)),
-  meshOverride: "string | null",
-  hygiene,
-  restrictions: listOf(restriction),
-  hunter: { ...person, phone: "string | null" },
-  reception: nullable({
-    ...receptionSummary,
-    tempNote: "string",
-    temperatureTenths: "number | null",
-    inspection: nullable(keyOf(INSPECTION_NAMES)),
-    receivedBy: "string",
-  }),
-  purchase: nullable(purchase),
-  butchering: nullable({
-    ...butcheringSummary,
-    doneAt: instant,
-    doneBy: "string",
-    meatGrams: totalGrams,
-    lossGrams: gramsOrZero,
-    usedGrams: totalGrams,
-    parts: listOf({ partTypeId: id, name: "string", grams }),
-  }),
-});
-export type Capture = Infer<typeof capture>;
 
 const habits = object({
   places: listOf({ placeName: "string", lat: capture.lat, lng: capture.lng }),

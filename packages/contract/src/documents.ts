@@ -2,7 +2,7 @@ import { DOCUMENT_NAMES } from "@game-meat/domain/documents/content";
 import { PAYMENT_METHOD_NAMES } from "@game-meat/domain/payments";
 import { ADMINS, EVERYONE, HUNTERS, STAFF } from "@game-meat/domain/roles";
 import { MAX_YEN } from "@game-meat/domain/units";
-import { captureSummary } from "./captures";
+import { captureSummary } from "./capture-record";
 import { refusals } from "./core/refusal";
 import { route } from "./core/route";
 import {

@@ -1,7 +1,7 @@
 import { MEAT_USES, METHODS, SPECIES } from "@game-meat/domain/animals";
 import { PROCESS_NAMES, STORAGE_NAMES } from "@game-meat/domain/lots";
 import { ADMINS, STAFF } from "@game-meat/domain/roles";
-import { captureSummary } from "./captures";
+import { captureSummary } from "./capture-record";
 import { refusals } from "./core/refusal";
 import { route } from "./core/route";
 import {

@@ -1,6 +1,6 @@
 import { ADMINS, STAFF } from "@game-meat/domain/roles";
 import type { Yen } from "@game-meat/domain/units";
-import { capture } from "./captures";
+import { capture } from "./capture-record";
 import { refusals } from "./core/refusal";
 import { route } from "./core/route";
 import { filledText, grams, id, integer, listOf, pastInstant, revision, text, yen } from "./core/shapes";

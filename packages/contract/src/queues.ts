@@ -1,5 +1,5 @@
 import { STAFF } from "@game-meat/domain/roles";
-import { captureSummary } from "./captures";
+import { captureSummary } from "./capture-record";
 import { route } from "./core/route";
 import { count, type Infer, listOf, object } from "./core/shapes";
 

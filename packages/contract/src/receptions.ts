@@ -1,7 +1,7 @@
 import { ADMINS, STAFF } from "@game-meat/domain/roles";
 import { INSPECTION_NAMES } from "@game-meat/domain/safety";
 import { MAX_GRAMS } from "@game-meat/domain/units";
-import { capture, captureSummary } from "./captures";
+import { capture, captureSummary } from "./capture-record";
 import { refusals } from "./core/refusal";
 import { route } from "./core/route";
 import {

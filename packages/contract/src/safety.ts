@@ -1,6 +1,6 @@
 import { STAFF } from "@game-meat/domain/roles";
 import { RESULT_NAMES, TEST_NAMES } from "@game-meat/domain/safety";
-import { capture, captureSummary } from "./captures";
+import { capture, captureSummary } from "./capture-record";
 import { refusals } from "./core/refusal";
 import { route } from "./core/route";
 import { filledText, grams, type Infer, integer, keyOf, listOf, object, text } from "./core/shapes";

@@ -1,5 +1,5 @@
 import { STAFF } from "@game-meat/domain/roles";
-import { capture } from "./captures";
+import { capture } from "./capture-record";
 import { route } from "./core/route";
 import { type Infer, listOf, object } from "./core/shapes";
 import { lot } from "./lots";

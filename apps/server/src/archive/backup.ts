@@ -1,5 +1,6 @@
 // An archive is a .tar.gz: header.json, each table as JSON arrays of rows, the files, and last a seal over all of them.
 // Nothing in it depends on the database engine or the file store.
+
 import { createHash } from "node:crypto";
 import { createWriteStream } from "node:fs";
 import { rename, rm } from "node:fs/promises";
@@ -11,16 +12,18 @@ import { pack } from "tar-stream";
 import { asSystem } from "../db/database";
 import { type Fragment, sql, type Transaction } from "../db/sql";
 import { fileKeyOf } from "../features/documents/files";
+import { requireRoom } from "../files/room";
 import { syncPath } from "../files/sync-path";
 import type { Services } from "../services";
 import { VERSION } from "../version";
-import { appliedMigrations, type StoredTable, storedTables } from "./catalogue";
+import { appliedMigrations, type StoredTable, storedFiles, storedTables } from "./catalogue";
 
 export const ARCHIVE_FORMAT = 1;
 export const [HEADER, SEAL] = ["header.json", "seal.sha256"];
 const ROWS_AN_ENTRY = 2000;
 
 export type Progress = (line: string) => void;
+type NamedFile = { key: string; name?: string };
 type Add = (name: string, content: string | Buffer) => Promise<void>;
 
 /** The file appears under its name only once it is whole and on the disk. */
@@ -33,7 +36,8 @@ async function writeArchive(file: string, fill: (add: Add) => Promise<void>) {
     new Promise((done, fail) => tar.entry({ name }, content, (error) => (error ? fail(error) : done())));
 
   async function fillAndSeal() {
-    await fill((name, content) => {
+    await fill(async (name, content) => {
+      await requireRoom(dirname(file));
       seal.update(name).update(content);
       return put(name, content);
     });
@@ -72,33 +76,35 @@ async function addTable(
 }
 
 /** Returns the keys of files that the store has lost. A backup of all the rest is still worth having. */
-async function addFiles({ files }: Services, add: Add, wanted: { key: string; name: string }[], progress: Progress) {
+async function addFiles(
+  { files }: Services,
+  add: Add,
+  wanted: AsyncIterable<NamedFile> | NamedFile[],
+  progress: Progress,
+) {
   const lost: string[] = [];
-  for (const [done, { key, name }] of wanted.entries()) {
+  let count = 0;
+  for await (const { key, name = `files/${key}` } of wanted) {
     const file = await files.get(key);
     if (file) await add(name, await buffer(file));
     else lost.push(key);
-    if ((done + 1) % 200 === 0 || done + 1 === wanted.length) progress(`files: ${done + 1} of ${wanted.length}`);
+    if (++count % 200 === 0) progress(`files: ${count} so far`);
   }
+  progress(`files: ${count}`);
   return lost;
 }
 
-/** Every table as of one moment. Stored files never change, so they can be copied once it has passed. */
+/** Every table as of one moment. Stored files never change or go, so they can be copied once it has passed. */
 const inOneMoment = <T>({ pool }: Services, work: (tx: Transaction) => Promise<T>) =>
   pool.begin("isolation level repeatable read read only", async (tx) => {
     await tx`set local role gm_system`;
     return work(tx);
   }) as Promise<T>;
 
-export const storedFileKeys = (tx: Transaction) =>
-  tx<
-    { key: string }[]
-  >`select file_key as key from photos union select file_key from documents where file_key is not null`;
-
 export async function backUp(services: Services, file: string, progress: Progress) {
   let lost: string[] = [];
   await writeArchive(file, async (add) => {
-    const keys = await inOneMoment(services, async (tx) => {
+    await inOneMoment(services, async (tx) => {
       await add(
         HEADER,
         JSON.stringify({
@@ -109,14 +115,8 @@ export async function backUp(services: Services, file: string, progress: Progres
         }),
       );
       for (const table of await storedTables(tx)) await addTable(tx, add, table, sql`true`, progress);
-      return storedFileKeys(tx);
     });
-    lost = await addFiles(
-      services,
-      add,
-      keys.map(({ key }) => ({ key, name: `files/${key}` })),
-      progress,
-    );
+    lost = await addFiles(services, add, storedFiles(services.pool), progress);
   });
   return { lost };
 }
@@ -136,7 +136,7 @@ export async function exportOrganization(services: Services, orgId: string, file
         if (table.columns.includes(owner) && table.name !== "invites")
           await addTable(tx, add, table, sql`${sql(owner)} = ${orgId}`, progress);
       }
-      return tx<{ key: string; name: string }[]>`
+      return tx<NamedFile[]>`
         select file_key as key, 'documents/' || number || '.pdf' as name from documents where org_id = ${orgId} and file_key is not null
         union all select file_key, 'photos/' || id || '.jpg' from photos where org_id = ${orgId}`;
     });

@@ -1,4 +1,5 @@
-import type { Transaction } from "../db/sql";
+import { asSystem } from "../db/database";
+import type { Pool, Transaction } from "../db/sql";
 
 export interface StoredTable {
   name: string;
@@ -19,6 +20,21 @@ export const storedTables = (tx: Transaction) => tx<StoredTable[]>`
 
 export const appliedMigrations = async (tx: Transaction) =>
   (await tx<{ name: string }[]>`select name from migrations order by name`).map(({ name }) => name);
+
+/** Every file that a record names, fetched a page at a time so that no transaction stays open while they are read. */
+export async function* storedFiles(pool: Pool) {
+  for (const table of ["photos", "documents"])
+    for (let after: string | undefined = "00000000-0000-0000-0000-000000000000"; after; ) {
+      const from: string = after;
+      const page = await asSystem(
+        pool,
+        (tx) => tx<{ id: string; key: string }[]>`
+          select id, file_key as key from ${tx(table)} where id > ${from} and file_key is not null order by id limit 1000`,
+      );
+      yield* page;
+      after = page.at(-1)?.id;
+    }
+}
 
 /** A file's key ends in the SHA-256 of its bytes. */
 export const hashInKey = (key: string) => /^[0-9a-f-]{36}\/([0-9a-f]{64})\.(jpg|pdf)$/.exec(key)?.[1];

@@ -3,11 +3,10 @@ import { asSystem } from "../db/database";
 import { type Fragment, sql } from "../db/sql";
 import { sha256 } from "../keys";
 import type { Services } from "../services";
-import { storedFileKeys } from "./backup";
-import { hashInKey } from "./catalogue";
+import { hashInKey, storedFiles } from "./catalogue";
 
 /** Each query names the records that break it. The arithmetic is written again here on purpose, as a second opinion. */
-const invariants = (): Record<string, Fragment> => ({
+export const invariants = (): Record<string, Fragment> => ({
   "a line's amount is not its weight at its version's price": sql`
     select c.code from part_weights w join purchases p on p.id = w.purchase_id join captures c on c.id = p.capture_id
     left join unit_prices u on (u.version_id, u.rank_id, u.part_type_id) = (p.price_version_id, p.rank_id, w.part_type_id)
@@ -55,7 +54,7 @@ export async function* breaches({ pool, files }: Services) {
   for (const [breach, query] of Object.entries(invariants()))
     for (const [record] of await asSystem(pool, (tx) => tx`${query}`.values())) yield `${record}: ${breach}`;
 
-  for (const { key } of await asSystem(pool, storedFileKeys)) {
+  for await (const { key } of storedFiles(pool)) {
     const file = await files.get(key);
     if (!file) yield `${key}: the file is missing`;
     else if (sha256(await buffer(file)).toString("hex") !== hashInKey(key)) yield `${key}: the file's hash is wrong`;

@@ -1,6 +1,7 @@
 import { mkdir, readdir, rm } from "node:fs/promises";
 import { join } from "node:path";
 import { japanDay, japanTime } from "@game-meat/domain/calendar";
+import { storeFailure } from "../files/store";
 import type { Services } from "../services";
 import { backUp } from "./backup";
 
@@ -19,7 +20,7 @@ export async function backUpDaily(services: Services, now = Date.now()) {
 
   const { lost } = await backUp(services, join(backupDir, name), () => {});
   // While a file is missing, an older backup may be the only place that still has it.
-  if (lost.length > 0) throw new Error(`The file store has lost ${lost.length} files. Run game-meat check.`);
+  if (lost.length > 0) throw storeFailure(`The file store has lost ${lost.length} files. Run game-meat check.`);
   for (const old of [...existing, name]
     .filter((each) => DAILY.test(each))
     .sort()

@@ -5,9 +5,11 @@ import { pipeline } from "node:stream";
 import { buffer } from "node:stream/consumers";
 import { createGunzip } from "node:zlib";
 import { extract } from "tar-stream";
+import { shippedMigrations } from "../db/migrate";
 import type { Transaction } from "../db/sql";
 import { sha256 } from "../keys";
-import type { Services } from "../services";
+import { openServices, type Services } from "../services";
+import type { Settings } from "../settings";
 import { ARCHIVE_FORMAT, HEADER, type Progress, SEAL } from "./backup";
 import { appliedMigrations, hashInKey, type StoredTable, storedTables } from "./catalogue";
 
@@ -29,14 +31,14 @@ async function* entriesOf(file: string) {
 }
 
 /** Reads it through once, so that a damaged archive leaves not even a file behind. */
-async function verify(file: string, known: string[]) {
+async function verify(file: string) {
+  const known = await shippedMigrations();
   let header: { format: number; version: string; migrations: string[] } | undefined;
   for await (const { name, content } of entriesOf(file)) if (name === HEADER) header = JSON.parse(content.toString());
   if (!header) throw new Error("This is no backup: it has no header.");
   if (header.format > ARCHIVE_FORMAT || header.migrations.some((name) => !known.includes(name)))
     throw new Error(`This backup is from a newer version of Game Meat Trading (${header.version}). Upgrade first.`);
-  if (header.migrations.length < known.length)
-    throw new Error(`This backup is from version ${header.version}. Restore it with that version, then upgrade.`);
+  return header;
 }
 
 /** Rows go in as they were, so triggers must not log or derive them again, and keys are checked once all are in. */
@@ -52,15 +54,13 @@ async function withoutRules(tx: Transaction, tables: StoredTable[], load: () => 
     await tx`alter table ${tx(owner)} add constraint ${tx(name)} ${tx.unsafe(definition)}`;
 }
 
-/** Fills an empty store, all or nothing. */
-export async function restore({ asOwner, files }: Services, file: string, progress: Progress) {
-  await access(file);
+async function load({ asOwner, files }: Services, file: string, migrations: string[], progress: Progress) {
   await asOwner(async (tx) => {
     await tx`lock table organizations, applications`;
     if ((await tx`select from organizations union all select from applications limit 1`).length > 0)
       throw new Error("This store has data already. Restore into an empty one.");
-    progress("Checking the archive…");
-    await verify(file, await appliedMigrations(tx));
+    if ((await appliedMigrations(tx)).length > migrations.length)
+      throw new Error("The backup is older than this store's empty tables. Restore into a new folder or database.");
 
     const tables = await storedTables(tx);
     await withoutRules(tx, tables, async () => {
@@ -83,4 +83,14 @@ export async function restore({ asOwner, files }: Services, file: string, progre
         await tx`select setval(pg_get_serial_sequence(${name}, ${column}), coalesce(max(${tx(column)}), 0) + 1, false) from ${tx(name)}`;
     await tx`analyze`;
   });
+}
+
+/** Fills an empty store, all or nothing. Rows go into the tables of the version that wrote them, and are then migrated. */
+export async function restore(settings: Settings, file: string, progress: Progress) {
+  await access(file);
+  progress("Checking the archive…");
+  const { migrations } = await verify(file);
+  const services = await openServices(settings, migrations);
+  await load(services, file, migrations, progress).finally(services.close);
+  await (await openServices(settings)).close();
 }

@@ -3,7 +3,6 @@ import { Command } from "commander";
 import { backUp } from "../archive/backup";
 import { breaches } from "../archive/check";
 import { restore } from "../archive/restore";
-import { openServices } from "../services";
 import { readSettings } from "../settings";
 import { operation } from "./operations";
 
@@ -36,7 +35,6 @@ export const restoreCommand = new Command("restore")
   .description("fill an empty store from a backup, with the server stopped")
   .argument("<file>")
   .action(async (file) => {
-    const services = await openServices(readSettings(process.env));
-    await restore(services, resolve(file), console.error).finally(services.close);
+    await restore(readSettings(process.env), resolve(file), console.error);
     console.log("Restored.");
   });

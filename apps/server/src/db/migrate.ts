@@ -3,9 +3,12 @@ import { join } from "node:path";
 import { MIGRATIONS_DIR } from "../paths";
 import type { Pool } from "./sql";
 
-/** Applies the SQL files that this database has not seen, in name order, all or none. */
-export async function migrate(owner: Pool) {
-  const shipped = (await readdir(MIGRATIONS_DIR)).filter((name) => name.endsWith(".sql")).sort();
+export const shippedMigrations = async () =>
+  (await readdir(MIGRATIONS_DIR)).filter((name) => name.endsWith(".sql")).sort();
+
+/** Applies the SQL files that this database has not seen, in name order, all or none. A restore asks for `only` its own. */
+export async function migrate(owner: Pool, only?: string[]) {
+  const shipped = await shippedMigrations();
   await owner.begin(async (tx) => {
     // Servers that start together take turns.
     await tx`select pg_advisory_xact_lock(hashtext('game-meat migrations'))`;
@@ -19,7 +22,7 @@ export async function migrate(owner: Pool) {
         `This data is from a newer version of Game Meat Trading (it has ${unknown}). Upgrade the server.`,
       );
 
-    for (const name of shipped.filter((file) => !applied.includes(file))) {
+    for (const name of (only ?? shipped).filter((file) => !applied.includes(file))) {
       await tx.unsafe(await readFile(join(MIGRATIONS_DIR, name), "utf8")).simple();
       await tx`insert into migrations (name) values (${name})`;
     }

@@ -4,7 +4,7 @@ import { migrate } from "./migrate";
 import { driverOptions, type Pool } from "./sql";
 
 /** With a separate `ownerUrl` for migrations, the login that serves requests need own nothing. */
-export async function connectPostgres(url: string, ownerUrl = url): Promise<Connection> {
+export async function connectPostgres(url: string, ownerUrl = url, migrations?: string[]): Promise<Connection> {
   function withOwner<T>(work: (owner: Pool) => Promise<T>) {
     const owner = postgres(ownerUrl, { ...driverOptions, max: 1, connect_timeout: 10 });
     return work(owner).finally(() => owner.end());
@@ -14,7 +14,7 @@ export async function connectPostgres(url: string, ownerUrl = url): Promise<Conn
     await owner`select`.catch((error) => {
       throw new Error(`Cannot reach the database at ${new URL(ownerUrl).host}: ${error.message || error.code}`);
     });
-    await migrate(owner);
+    await migrate(owner, migrations);
     const login = decodeURIComponent(new URL(url).username);
     if (ownerUrl === url) return;
     const [{ name } = {}] = await owner`select current_database() as name`;

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { access, constants, mkdir, open, rename, rm, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
+import { requireRoom } from "./room";
 import type { FileStore } from "./store";
 import { syncPath } from "./sync-path";
 
@@ -9,6 +10,7 @@ export const diskStore = (root: string): FileStore => ({
     const path = join(root, key);
     const unfinished = `${path}.${randomUUID()}.part`;
     await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+    await requireRoom(root);
     await writeFile(unfinished, bytes, { flush: true }).catch((error) =>
       rm(unfinished, { force: true }).then(() => Promise.reject(error)),
     );

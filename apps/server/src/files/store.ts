@@ -14,6 +14,10 @@ export interface FileStore {
   check(): Promise<void>;
 }
 
+/** Its message is for whoever runs the server, and is logged. */
+export const storeFailure = (message: string, code: "FILE_STORE" | "ENOSPC" = "FILE_STORE") =>
+  Object.assign(new Error(message), { code });
+
 /** Stores a file under its own hash, so a repeat is harmless and damage can be detected. Call it before the transaction. */
 export async function storeFile(store: FileStore, orgId: string, kind: FileKind, bytes: Uint8Array) {
   const key = `${orgId}/${sha256(bytes).toString("hex")}.${kind}`;

@@ -40,3 +40,10 @@ test("bad input is explained field by field, in the caller's language", async ({
     },
   );
 });
+
+test("a list is not taken for an object whose fields are all optional", async ({ p }) => {
+  await expect(p.registered({ hygiene: [] })).rejects.toMatchObject({ fields: { hygiene: "Must be an object" } });
+  await expect(p.hunter.call(capturesApi.update, { params: await p.registered(), body: [] })).rejects.toMatchObject({
+    code: "unreadable_request",
+  });
+});

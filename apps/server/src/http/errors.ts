@@ -2,6 +2,7 @@ import { allRefusals } from "@game-meat/contract/api";
 import { commonRefusals } from "@game-meat/contract/core/common-refusals";
 import { Refusal } from "@game-meat/contract/core/refusal";
 import { validate } from "@game-meat/contract/core/validate";
+import { framesOf } from "@game-meat/domain/stack-frames";
 import type { Language, Wording } from "@game-meat/domain/wording";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import postgres from "postgres";
@@ -33,12 +34,12 @@ function fromDatabase({ code, message, detail, constraint_name: constraint = "" 
   if (code === "42501") return commonRefusals.not_permitted();
   if (code.startsWith("23")) return commonRefusals.conflicts_with_records();
   if (code.startsWith("22")) return commonRefusals.unreadable_request({ cause: "a value is out of range" });
-  // Lost connections, deadlocks, a full disk and a shutdown all pass.
+  if (code === "53100") return commonRefusals.storage_full();
+  // Lost connections, deadlocks and a shutdown all pass.
   if (/^(08|40|53|57)/.test(code)) return commonRefusals.service_unavailable();
 }
 
-const OUTAGE_CODES =
-  /^(CONNECT|QUEUE_TIMEOUT|QUERY_TIMEOUT|ECONN|EPIPE|ENOTFOUND|EAI_AGAIN|ETIMEDOUT|ENOSPC|EDQUOT|FILE_STORE)/;
+const OUTAGE_CODES = /^(CONNECT|QUEUE_TIMEOUT|QUERY_TIMEOUT|ECONN|EPIPE|ENOTFOUND|EAI_AGAIN|ETIMEDOUT|FILE_STORE)/;
 
 /** The refusal that an error stands for. Undefined means a fault of ours. */
 export function refusalOf(error: unknown, request?: FastifyRequest): Refusal | undefined {
@@ -49,17 +50,22 @@ export function refusalOf(error: unknown, request?: FastifyRequest): Refusal | u
     return commonRefusals.too_large({ limit: `${(request?.routeOptions.bodyLimit ?? 0) / 2 ** 20} MB` });
   if (statusCode < 500) return commonRefusals.unreadable_request({ cause: message });
   if (code === "NUL_CHARACTER") return commonRefusals.unreadable_request({ cause: "a value holds a NUL character" });
+  if (code === "ENOSPC" || code === "EDQUOT") return commonRefusals.storage_full();
   if (OUTAGE_CODES.test(code)) return commonRefusals.service_unavailable();
+}
+
+/** An outage's message names a host or a disk. Any other may quote a record, coordinates included, and is left out. */
+export function forLog(error: unknown) {
+  const { name, code, message } = error as FastifyError;
+  const isOutage = (refusalOf(error)?.definition.status ?? 0) > 500;
+  const at = framesOf(error as Error).map(({ file, line, column }) => `${file}:${line}:${column}`);
+  return { kind: name, code, ...(isOutage ? { cause: message } : { at }) };
 }
 
 export function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply) {
   const refusal = refusalOf(error, request) ?? commonRefusals.internal_error();
   const { status } = refusal.definition;
-  if (status >= 500) {
-    // A database error's other fields quote the row, coordinates included.
-    const { code, stack } = error as FastifyError;
-    request.log.error({ code, stack, route: request.routeOptions.url }, "request failed");
-  }
+  if (status >= 500) request.log.error({ ...forLog(error), route: request.routeOptions.url }, "request failed");
   return reply
     .code(status)
     .type("application/json; charset=utf-8")

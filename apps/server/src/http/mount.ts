@@ -17,6 +17,7 @@ declare module "fastify" {
 }
 
 const MAX_KEY_LENGTH = 200;
+const MAX_NESTING = 16;
 
 function paramsOf(request: FastifyRequest) {
   const params = request.params as Record<string, string>;
@@ -28,8 +29,20 @@ function paramsOf(request: FastifyRequest) {
   return params;
 }
 
+const nestsBeyond = (levels: number, value: unknown): boolean =>
+  typeof value === "object" &&
+  value !== null &&
+  (levels === 0 || Object.values(value).some((inner) => nestsBeyond(levels - 1, inner)));
+
 function bodyOf(route: Route, { body }: FastifyRequest) {
-  if (!route.upload) return route.body && checked(route.body, body ?? {});
+  if (route.body) {
+    if (Array.isArray(body) || Buffer.isBuffer(body))
+      throw commonRefusals.unreadable_request({ cause: "send a JSON object" });
+    if (nestsBeyond(MAX_NESTING, body))
+      throw commonRefusals.unreadable_request({ cause: `the body nests over ${MAX_NESTING} levels deep` });
+    return checked(route.body, body ?? {});
+  }
+  if (!route.upload) return undefined;
   if (!Buffer.isBuffer(body))
     throw commonRefusals.unreadable_request({ cause: "send the file's bytes as application/octet-stream" });
   return body;

@@ -1,5 +1,8 @@
+import { once } from "node:events";
+import { LIVE_PATH, LIVE_UNAUTHORIZED } from "@game-meat/contract/live";
 import { usersApi } from "@game-meat/contract/users";
 import { expect } from "vitest";
+import { WebSocket } from "ws";
 import { createProcessor } from "../../../../testing/processor";
 import { test } from "../../../../testing/server";
 import { listen } from "../../../../testing/socket";
@@ -26,4 +29,12 @@ test("a socket closes when its account is disabled, and does not open without a 
   expect(await closed).toEqual({ code: 4401, reason: "account_disabled" });
   expect((await (await listen(server.url, p.hunter)).closed).code).toBe(4401);
   expect((await (await listen(server.url, { session: { accessToken: "made up" } })).closed).code).toBe(4401);
+});
+
+test("a page of another site gets nothing from the socket with the user's cookie", async ({ p, server }) => {
+  const headers = { origin: "https://elsewhere.example", cookie: `refresh_token=${p.hunter.session.refreshToken}` };
+  const socket = new WebSocket(server.url.replace("http", "ws") + LIVE_PATH, { headers });
+  await once(socket, "open");
+  socket.send("{}");
+  expect(await Promise.race([once(socket, "close"), once(socket, "message")])).toContain(LIVE_UNAUTHORIZED);
 });

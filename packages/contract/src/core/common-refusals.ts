@@ -57,6 +57,11 @@ export const commonRefusals = refusals({
     en: "Something went wrong on the server. Try again",
     ja: "サーバーで問題が発生しました。もう一度お試しください",
   },
+  storage_full: {
+    status: 507,
+    en: "The server's storage is full. Tell whoever runs it, then try again",
+    ja: "サーバーの保存容量がいっぱいです。サーバーの管理者に連絡してから、もう一度お試しください",
+  },
   service_unavailable: {
     status: 503,
     en: "Service unavailable, retry",

@@ -1,4 +1,4 @@
-import type { Capture } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
 import { costPerKg, formatPercent } from "@game-meat/domain/butchering";
 import { formatKg, formatYen } from "@game-meat/domain/units";
 import { useText } from "../../i18n/language";

@@ -1,5 +1,6 @@
 import { butcheringApi } from "@game-meat/contract/butchering";
-import { type Capture, captureRefusals, type Purchase } from "@game-meat/contract/captures";
+import type { Capture, Purchase } from "@game-meat/contract/capture-record";
+import { captureRefusals } from "@game-meat/contract/captures";
 import { type PartType, pricesApi } from "@game-meat/contract/prices";
 import { costPerKg, formatPercent, outweighsCarcass, yieldPercent } from "@game-meat/domain/butchering";
 import { formatInstant, nowOrAfter } from "@game-meat/domain/calendar";

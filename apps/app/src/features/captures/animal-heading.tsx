@@ -1,4 +1,4 @@
-import type { CaptureSummary } from "@game-meat/contract/captures";
+import type { CaptureSummary } from "@game-meat/contract/capture-record";
 import { speciesName } from "@game-meat/domain/animals";
 import { formatCode } from "@game-meat/domain/codes";
 import { formatKg } from "@game-meat/domain/units";

@@ -1,4 +1,4 @@
-import type { Capture } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
 import { useOnline } from "../../api/online";
 import { useUser } from "../../api/session";
 import { defineText, useLanguage, useText } from "../../i18n/language";

@@ -1,4 +1,4 @@
-import type { CaptureSummary } from "@game-meat/contract/captures";
+import type { CaptureSummary } from "@game-meat/contract/capture-record";
 import { speciesName } from "@game-meat/domain/animals";
 import { formatInstant } from "@game-meat/domain/calendar";
 import { formatYen } from "@game-meat/domain/units";

@@ -1,5 +1,6 @@
 // A capture as its form holds it, and the ways from there to a request and to words.
-import { type Capture, captureRefusals, type Habits } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
+import { captureRefusals, type Habits } from "@game-meat/contract/captures";
 import {
   AGE_CLASS_NAMES,
   type AgeClass,

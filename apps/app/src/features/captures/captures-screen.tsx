@@ -1,4 +1,5 @@
-import { type CaptureSummary, capturesApi } from "@game-meat/contract/captures";
+import type { CaptureSummary } from "@game-meat/contract/capture-record";
+import { capturesApi } from "@game-meat/contract/captures";
 import type { QueryOf } from "@game-meat/contract/core/route";
 import { speciesName } from "@game-meat/domain/animals";
 import { formatInstant } from "@game-meat/domain/calendar";

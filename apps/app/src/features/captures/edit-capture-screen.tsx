@@ -1,4 +1,5 @@
-import { type Capture, capturesApi } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
+import { capturesApi } from "@game-meat/contract/captures";
 import { FormScreen } from "../../forms/form-screen";
 import { useRecordForm } from "../../forms/use-record-form";
 import { commonText } from "../../i18n/common-text";

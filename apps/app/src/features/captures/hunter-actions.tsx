@@ -1,4 +1,5 @@
-import { type Capture, capturesApi } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
+import { capturesApi } from "@game-meat/contract/captures";
 import FileText from "lucide-react-native/icons/file-text";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash-2";

@@ -1,4 +1,4 @@
-import type { Purchase } from "@game-meat/contract/captures";
+import type { Purchase } from "@game-meat/contract/capture-record";
 import { formatKg, formatYen } from "@game-meat/domain/units";
 import { defineText, useText } from "../../i18n/language";
 import { Section } from "../../ui/layout";

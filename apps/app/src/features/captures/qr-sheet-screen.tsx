@@ -1,4 +1,4 @@
-import type { CaptureSummary } from "@game-meat/contract/captures";
+import type { CaptureSummary } from "@game-meat/contract/capture-record";
 import { defineText, useText } from "../../i18n/language";
 import type { Params } from "../../navigation/screens";
 import { Stack } from "../../ui/layout";

@@ -1,4 +1,5 @@
-import { type Capture, capturesApi } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
+import { capturesApi } from "@game-meat/contract/captures";
 import type { BodyOf } from "@game-meat/contract/core/route";
 import { photosApi } from "@game-meat/contract/photos";
 import { call } from "../../api/client";

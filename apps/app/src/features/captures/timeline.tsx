@@ -1,4 +1,4 @@
-import type { Capture } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
 import { STATUS_NAMES, STATUSES, type Status } from "@game-meat/domain/animals";
 import { formatInstant } from "@game-meat/domain/calendar";
 import { formatKg } from "@game-meat/domain/units";

@@ -1,4 +1,5 @@
-import { type Capture, capturesApi } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
+import { capturesApi } from "@game-meat/contract/captures";
 import { speciesName } from "@game-meat/domain/animals";
 import { formatInstant } from "@game-meat/domain/calendar";
 import Send from "lucide-react-native/icons/send";

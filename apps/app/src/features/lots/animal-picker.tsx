@@ -1,4 +1,5 @@
-import { type CaptureSummary, capturesApi } from "@game-meat/contract/captures";
+import type { CaptureSummary } from "@game-meat/contract/capture-record";
+import { capturesApi } from "@game-meat/contract/captures";
 import { formatKg } from "@game-meat/domain/units";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import { useState } from "react";

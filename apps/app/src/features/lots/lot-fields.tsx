@@ -1,4 +1,4 @@
-import type { CaptureSummary } from "@game-meat/contract/captures";
+import type { CaptureSummary } from "@game-meat/contract/capture-record";
 import { MEAT_USE_NAMES } from "@game-meat/domain/animals";
 import { PROCESS_NAMES, STORAGE_NAMES } from "@game-meat/domain/lots";
 import { formatKg, kgText } from "@game-meat/domain/units";

@@ -1,4 +1,4 @@
-import type { CaptureSummary } from "@game-meat/contract/captures";
+import type { CaptureSummary } from "@game-meat/contract/capture-record";
 import type { Lot } from "@game-meat/contract/lots";
 import { MEAT_USE_NAMES, type MeatUse } from "@game-meat/domain/animals";
 import { formatDay, japanDay } from "@game-meat/domain/calendar";

@@ -1,4 +1,4 @@
-import type { Capture } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
 import { type Lot, lotsApi } from "@game-meat/contract/lots";
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";

@@ -1,4 +1,4 @@
-import type { Capture } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
 import type { PartType } from "@game-meat/contract/prices";
 import { MAX_ADJUSTMENT_YEN } from "@game-meat/contract/purchases";
 import type { Grading } from "@game-meat/domain/price";

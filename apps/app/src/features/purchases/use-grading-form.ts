@@ -1,4 +1,4 @@
-import type { Capture } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
 import type { PriceList } from "@game-meat/contract/prices";
 import { purchaseRefusals, purchasesApi } from "@game-meat/contract/purchases";
 import { isRefused, partsOutweighCarcass, type QuoteRefusal, quotePurchase } from "@game-meat/domain/price";

@@ -1,4 +1,4 @@
-import type { Capture } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
 import { type LotSummary, lotsApi } from "@game-meat/contract/lots";
 import { receptionRefusals, receptionsApi } from "@game-meat/contract/receptions";
 import { parseCode } from "@game-meat/domain/codes";

@@ -1,4 +1,4 @@
-import type { CaptureSummary } from "@game-meat/contract/captures";
+import type { CaptureSummary } from "@game-meat/contract/capture-record";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import { defineText, useText } from "../../i18n/language";
 import { goTo, openFromMenu } from "../../navigation/use-navigate";

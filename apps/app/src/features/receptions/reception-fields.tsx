@@ -1,4 +1,4 @@
-import type { Capture } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
 import { formatInstant } from "@game-meat/domain/calendar";
 import { INSPECTION_NAMES, type Inspection } from "@game-meat/domain/safety";
 import { parseTemperature, parseWeight, weightOrNothing } from "@game-meat/domain/units";

@@ -1,4 +1,4 @@
-import type { Capture } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
 import type { BodyOf } from "@game-meat/contract/core/route";
 import { receptionsApi } from "@game-meat/contract/receptions";
 import { nowOrAfter } from "@game-meat/domain/calendar";

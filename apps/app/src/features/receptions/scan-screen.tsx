@@ -1,4 +1,4 @@
-import type { Capture } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
 import { receptionRefusals } from "@game-meat/contract/receptions";
 import { useState } from "react";
 import { useLanguage } from "../../i18n/language";

@@ -1,4 +1,5 @@
-import { type CaptureSummary, capturesApi } from "@game-meat/contract/captures";
+import type { CaptureSummary } from "@game-meat/contract/capture-record";
+import { capturesApi } from "@game-meat/contract/captures";
 import { useState } from "react";
 import { together, useRead } from "../../api/reads";
 import { defineText, useText } from "../../i18n/language";

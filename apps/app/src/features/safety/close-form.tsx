@@ -1,4 +1,4 @@
-import type { Capture, Restriction } from "@game-meat/contract/captures";
+import type { Capture, Restriction } from "@game-meat/contract/capture-record";
 import { safetyApi } from "@game-meat/contract/safety";
 import { RESULT_NAMES, type Result } from "@game-meat/domain/safety";
 import { ChoiceField, TextField } from "../../forms/fields";

@@ -1,4 +1,4 @@
-import type { Capture } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
 import { formatYen, groupDigits, parseYen } from "@game-meat/domain/units";
 import type { Language } from "@game-meat/domain/wording";
 import type { Path } from "react-hook-form";

@@ -1,4 +1,4 @@
-import type { Capture } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
 import { safetyApi } from "@game-meat/contract/safety";
 import { unfitFindings } from "@game-meat/domain/hygiene";
 import { type RestrictionKind, TEST_NAMES, type Test } from "@game-meat/domain/safety";

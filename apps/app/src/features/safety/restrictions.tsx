@@ -1,4 +1,4 @@
-import type { Capture, Restriction } from "@game-meat/contract/captures";
+import type { Capture, Restriction } from "@game-meat/contract/capture-record";
 import { formatInstant } from "@game-meat/domain/calendar";
 import { RESTRICTION_NAMES, RESULT_NAMES, TEST_NAMES } from "@game-meat/domain/safety";
 import { formatKg } from "@game-meat/domain/units";

@@ -1,4 +1,4 @@
-import type { Capture } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
 import { safetyApi } from "@game-meat/contract/safety";
 import { formatInstant } from "@game-meat/domain/calendar";
 import type { RestrictionKind } from "@game-meat/domain/safety";

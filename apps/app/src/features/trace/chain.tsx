@@ -1,4 +1,4 @@
-import type { Capture } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
 import type { Lot } from "@game-meat/contract/lots";
 import type { Chain } from "@game-meat/contract/trace";
 import { METHOD_NAMES } from "@game-meat/domain/animals";

@@ -1,5 +1,6 @@
 import { butcheringApi } from "@game-meat/contract/butchering";
-import { type Capture, captureRefusals } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
+import { captureRefusals } from "@game-meat/contract/captures";
 import { purchaseRefusals } from "@game-meat/contract/purchases";
 import { safetyRefusals } from "@game-meat/contract/safety";
 import { nowOrAfter } from "@game-meat/domain/calendar";

@@ -1,4 +1,5 @@
-import { type Capture, captureRefusals } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
+import { captureRefusals } from "@game-meat/contract/captures";
 import { commonRefusals } from "@game-meat/contract/core/common-refusals";
 import { normalizeCode } from "@game-meat/domain/codes";
 import { listed, type Wording } from "@game-meat/domain/wording";

@@ -1,4 +1,4 @@
-import type { Capture } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
 import { jsonRow, jsonRows, load } from "../../db/json";
 import { type Fragment, sql, type Transaction } from "../../db/sql";
 

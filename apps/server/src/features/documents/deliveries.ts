@@ -1,4 +1,4 @@
-import type { CaptureSummary } from "@game-meat/contract/captures";
+import type { CaptureSummary } from "@game-meat/contract/capture-record";
 import { commonRefusals } from "@game-meat/contract/core/common-refusals";
 import { type DocumentRequest, documentRefusals, MAX_DELIVERIES } from "@game-meat/contract/documents";
 import type { Delivery } from "@game-meat/domain/documents/content";

@@ -3,7 +3,7 @@ import type { DocumentContent } from "@game-meat/domain/documents/content";
 import { documentPage } from "@game-meat/domain/documents/template";
 import { asSystem } from "../../db/database";
 import { found } from "../../db/sql";
-import { storeFile } from "../../files/store";
+import { storeFailure, storeFile } from "../../files/store";
 import { renderPdf } from "../../pdf/render";
 import type { Services } from "../../services";
 
@@ -32,6 +32,6 @@ export async function fileKeyOf({ pool, files }: Services, id: string) {
 export async function pdfOf(services: Services, id: string) {
   const key = await fileKeyOf(services, id);
   const file = await services.files.get(key);
-  if (!file) throw new Error(`The file store has lost ${key}. Run game-meat check.`);
+  if (!file) throw storeFailure(`The file store has lost ${key}. Run game-meat check.`);
   return buffer(file);
 }

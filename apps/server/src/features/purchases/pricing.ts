@@ -1,4 +1,4 @@
-import type { Capture } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
 import type { PriceList } from "@game-meat/contract/prices";
 import { purchaseRefusals } from "@game-meat/contract/purchases";
 import { type Instant, japanDay } from "@game-meat/domain/calendar";

@@ -1,4 +1,4 @@
-import type { Capture } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
 import type { Instant } from "@game-meat/domain/calendar";
 import { announcePrice } from "@game-meat/domain/notices";
 import { sum } from "@game-meat/domain/units";

@@ -1,4 +1,4 @@
-import type { Capture } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
 import type { Organization } from "@game-meat/contract/organization";
 import { AGE_CLASS_NAMES, METHOD_NAMES, SEX_NAMES, speciesName } from "@game-meat/domain/animals";
 import { formatInstant } from "@game-meat/domain/calendar";

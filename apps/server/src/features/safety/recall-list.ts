@@ -1,4 +1,4 @@
-import type { CaptureSummary } from "@game-meat/contract/captures";
+import type { CaptureSummary } from "@game-meat/contract/capture-record";
 import type { Lot } from "@game-meat/contract/lots";
 import type { Organization } from "@game-meat/contract/organization";
 import type { Recall } from "@game-meat/contract/safety";

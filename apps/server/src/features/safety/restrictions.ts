@@ -1,4 +1,4 @@
-import type { Capture } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
 import { captureRefusals } from "@game-meat/contract/captures";
 import type { Organization } from "@game-meat/contract/organization";
 import { RESTRICTION_NAMES, type RestrictionKind, type Test } from "@game-meat/domain/safety";

@@ -1,4 +1,5 @@
-import { type Capture, captureRefusals } from "@game-meat/contract/captures";
+import type { Capture } from "@game-meat/contract/capture-record";
+import { captureRefusals } from "@game-meat/contract/captures";
 import { type Recall, safetyApi, safetyRefusals } from "@game-meat/contract/safety";
 import { animalTag } from "@game-meat/domain/print/labels";
 import { load } from "../../db/json";
