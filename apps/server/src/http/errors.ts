@@ -36,7 +36,7 @@ function fromDatabase({ code, message, detail, constraint_name: constraint = "" 
   if (code.startsWith("22")) return commonRefusals.unreadable_request({ cause: "a value is out of range" });
   if (code === "53100") return commonRefusals.storage_full();
   // Lost connections, deadlocks and a shutdown all pass.
-  if (/^(08|40|53|57)/.test(code)) return commonRefusals.service_unavailable();
+  if (/^(08|40|53|57|58)/.test(code)) return commonRefusals.service_unavailable();
 }
 
 const OUTAGE_CODES = /^(CONNECT|QUEUE_TIMEOUT|QUERY_TIMEOUT|ECONN|EPIPE|ENOTFOUND|EAI_AGAIN|ETIMEDOUT|FILE_STORE)/;
