@@ -37,9 +37,10 @@ export const DEER = {
 
 /**
  * A processor of its own for one test, with an admin, a member of staff and a hunter. Its first starter rank pays
- * 3,000 yen a kg for deer loin and 1,500 for thigh from 2026-01-01, so `graded()` comes to 14,580 yen.
+ * 3,000 yen a kg for deer loin and 1,500 for thigh from 2026-01-01, so `graded()` comes to 14,580 yen. With
+ * `hunterLoginId`, the hunter is one that the processor has already.
  */
-export async function createProcessor({ url, createOrganization }, { language = "en" } = {}) {
+export async function createProcessor({ url, createOrganization }, { language = "en", hunterLoginId } = {}) {
   const anyone = clientOf(url);
   const join = async (invite) => {
     const session = await anyone(authApi.acceptInvite, { body: { code: invite.code, password: PASSWORD } });
@@ -50,9 +51,14 @@ export async function createProcessor({ url, createOrganization }, { language = 
     const body = { role, loginId: unique(role), displayName: "見本 次郎", ...fields };
     return join((await admin.call(usersApi.create, { body })).invite);
   };
+  const takeOver = async (search) => {
+    const { items } = await admin.call(usersApi.list, { query: { search, limit: 200 } });
+    const params = items.find(({ loginId }) => loginId === search);
+    return join(await admin.call(usersApi.reset, { params }));
+  };
   const [staff, hunter] = await Promise.all([
     addPerson("staff", { displayName: "見本 花子" }),
-    addPerson("hunter", { displayName: "架空 太郎", kana: "かくう たろう" }),
+    hunterLoginId ? takeOver(hunterLoginId) : addPerson("hunter", { displayName: "架空 太郎", kana: "かくう たろう" }),
   ]);
 
   const { ranks, partTypes } = await admin.call(pricesApi.list);

@@ -45,7 +45,8 @@ export async function startProduct({ command = "serve", variables = {} } = {}) {
   const server = spawn(process.execPath, [CLI, command], { env, stdio: ["ignore", "pipe", "inherit"] });
   let output = "";
   server.stdout.on("data", (text) => {
-    output += text;
+    // A benchmark's millions of lines are of no use.
+    if (output.length < 2 ** 20) output += text;
   });
   await waitFor(() => server.exitCode === null && fetch(`${url}/api/health`));
   if (server.exitCode !== null) throw new Error(`The server did not start. ${output}`);
@@ -54,6 +55,7 @@ export async function startProduct({ command = "serve", variables = {} } = {}) {
   const cli = (...args) => runCommand({ ...env, DATA_DIR: /^Data: (.*)$/m.exec(output)?.[1] ?? env.DATA_DIR }, ...args);
   return {
     url,
+    pid: server.pid,
     /** The most memory that the process has held so far. Linux only. */
     peakMb: () => Math.round(/VmHWM:\s*(\d+)/.exec(readFileSync(`/proc/${server.pid}/status`, "utf8"))[1] / 1024),
     cli,

@@ -44,12 +44,15 @@ create function japan_day(at timestamptz) returns date language sql immutable pa
 return ((at at time zone 'UTC') + interval '9 hours')::date;
 
 -- What search compares: text without width, case, spaces or the difference between the two kana.
-create function search_key(value text) returns text language sql immutable parallel safe
-return translate(
-  lower(regexp_replace(normalize(value, nfkc), '\s', '', 'g')),
-  'ァアィイゥウェエォオカガキギクグケゲコゴサザシジスズセゼソゾタダチヂッツヅテデトドナニヌネノハバパヒビピフブプヘベペホボポマミムメモャヤュユョヨラリルレロヮワヰヱヲンヴヵヶ',
-  'ぁあぃいぅうぇえぉおかがきぎくぐけげこごさざしじすずせぜそぞただちぢっつづてでとどなにぬねのはばぱひびぴふぶぷへべぺほぼぽまみむめもゃやゅゆょよらりるれろゎわゐゑをんゔゕゖ'
-);
+-- Not in SQL, whose functions a generated column parses and plans again for every statement.
+create function search_key(value text) returns text language plpgsql immutable parallel safe as $$
+begin
+  return translate(
+    lower(regexp_replace(normalize(value, nfkc), '\s', '', 'g')),
+    'ァアィイゥウェエォオカガキギクグケゲコゴサザシジスズセゼソゾタダチヂッツヅテデトドナニヌネノハバパヒビピフブプヘベペホボポマミムメモャヤュユョヨラリルレロヮワヰヱヲンヴヵヶ',
+    'ぁあぃいぅうぇえぉおかがきぎくぐけげこごさざしじすずせぜそぞただちぢっつづてでとどなにぬねのはばぱひびぴふぶぷへべぺほぼぽまみむめもゃやゅゆょよらりるれろゎわゐゑをんゔゕゖ'
+  );
+end $$;
 
 -- Policies say which rows a role reaches. What it may do to them is left to each table's grants.
 

@@ -6,7 +6,7 @@ create table change_log (
   record_id uuid not null,
   capture_id uuid,
   user_id uuid,
-  action text not null check (action in ('insert', 'update', 'delete')),
+  action text not null,
   before jsonb,
   after jsonb,
   at timestamptz(3) not null default now()
@@ -26,19 +26,21 @@ declare
   latest jsonb := coalesce(new_row, old_row);
   record_id uuid := latest ->> tg_argv[0];
   org uuid := coalesce(latest ->> 'org_id', latest ->> 'id');
+  sent boolean;
 begin
   if tg_op = 'UPDATE' and old_row - '{revision,updated_at}'::text[] = new_row - '{revision,updated_at}'::text[] then
     return null;
   end if;
   insert into change_log (org_id, table_name, record_id, capture_id, user_id, action, before, after)
   values (org, tg_table_name, record_id, (latest ->> 'capture_id')::uuid, actor_id(), lower(tg_op), old_row, new_row);
-  perform pg_notify('live', json_build_object(
+  -- An assignment, because PERFORM would start a whole query.
+  sent := pg_notify('live', json_build_object(
     'orgId', org,
     'audience', coalesce(latest ->> 'hunter_id', tg_argv[1]),
     'table', tg_table_name,
     'id', record_id,
     'captureId', latest ->> 'capture_id'
-  )::text);
+  )::text) is null;
   return null;
 end $$;
 

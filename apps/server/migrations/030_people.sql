@@ -1,9 +1,11 @@
+create domain registration_number as text check (value ~ '^T[0-9]{13}$');
+
 create table organizations (
   id uuid primary key default gen_random_uuid(),
   name text not null,
   address text not null default '',
   phone text not null default '',
-  invoice_reg_no text check (invoice_reg_no ~ '^T[0-9]{13}$'),
+  invoice_reg_no registration_number,
   language text not null default 'ja' check (language in ('ja', 'en')),
   municipalities text[] not null default '{}',
   contract_active boolean not null default true
@@ -28,7 +30,7 @@ create table users (
   email text,
   phone text,
   address text not null default '',
-  invoice_reg_no text check (invoice_reg_no ~ '^T[0-9]{13}$'),
+  invoice_reg_no registration_number,
   registered_from date,
   registered_to date,
   active boolean not null default true,

@@ -64,6 +64,7 @@ create function enter(session_id uuid, claimed_role text) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   caller record;
+  settings text;
 begin
   select u.id, u.org_id, u.role, access_problem(s, u, o) as problem into caller
   from sessions s join users u on u.id = s.user_id join organizations o on o.id = u.org_id
@@ -71,7 +72,8 @@ begin
   if not found or caller.problem is not null or caller.role <> claimed_role then
     perform refuse(coalesce(caller.problem, 'not_signed_in'));
   end if;
-  perform set_config('app.user_id', caller.id::text, true), set_config('app.org_id', caller.org_id::text, true);
+  -- An assignment, because PERFORM would start a whole query.
+  settings := set_config('app.user_id', caller.id::text, true) || set_config('app.org_id', caller.org_id::text, true);
 end $$;
 
 create function announce_session_end() returns trigger language plpgsql as $$

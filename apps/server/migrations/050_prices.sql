@@ -1,11 +1,14 @@
 -- Foreign keys bypass row security, so each one includes org_id: no row can point into another organization.
 
+create domain species as text check (value in ('deer', 'boar', 'bear', 'other'));
+create domain meat_use as text check (value in ('food', 'petFood'));
+
 create table ranks (
   id uuid primary key default gen_random_uuid(),
   org_id uuid not null default actor_org() references organizations,
   name text not null,
   criteria text not null default '',
-  use text not null default 'food' check (use in ('food', 'petFood')),
+  use meat_use not null default 'food',
   sort_order integer not null,
   active boolean not null default true,
   unique (org_id, id)
@@ -21,7 +24,7 @@ grant update (name, criteria, use, sort_order, active) on ranks to gm_admin;
 create table part_types (
   id uuid primary key default gen_random_uuid(),
   org_id uuid not null default actor_org() references organizations,
-  species text not null check (species in ('deer', 'boar', 'bear', 'other')),
+  species species not null,
   name text not null,
   whole_carcass boolean not null default false,
   sort_order integer not null,
@@ -75,7 +78,7 @@ with check ((select created_at from price_versions where id = version_id) = now(
 create table tax_rates (
   id uuid primary key default gen_random_uuid(),
   org_id uuid not null default actor_org() references organizations,
-  use text not null check (use in ('food', 'petFood')),
+  use meat_use not null,
   effective_from date not null,
   percent integer not null check (percent between 0 and 100),
   constraint tax_rates_start unique (org_id, use, effective_from)

@@ -1,29 +1,40 @@
 -- The hunter map's cell of about 5 km: the JIS X 0410 second-level code, then 1 SW, 2 SE, 3 NW or 4 NE. Null outside Japan.
-create function mesh_of(lat numeric, lng numeric) returns text language sql immutable parallel safe
-return case when lat between 20 and 46 and lng between 122 and 154 then
-  floor(lat * 1.5)::text || floor(lng - 100)::text || (floor(lat * 12) % 8)::text || (floor(lng * 8) % 8)::text
-    || (1 + floor(lng * 16) % 2 + 2 * (floor(lat * 24) % 2))::text
-end;
+create function mesh_of(lat numeric, lng numeric) returns text language plpgsql immutable strict parallel safe as $$
+begin
+  return case when lat between 20 and 46 and lng between 122 and 154 then
+    floor(lat * 1.5)::text || floor(lng - 100)::text || (floor(lat * 12) % 8)::text || (floor(lng * 8) % 8)::text
+      || (1 + floor(lng * 16) % 2 + 2 * (floor(lat * 24) % 2))::text
+  end;
+end $$;
+
+-- Postgres keeps a domain's check ready, but reads a table's again for every statement.
+create domain capture_code as text check (length(value) = 12);
+create domain capture_method as text check (value in ('trap', 'gun'));
+create domain sex as text check (value in ('male', 'female', 'unknown'));
+create domain age_class as text check (value in ('adult', 'subadult', 'juvenile', 'unknown'));
+create domain capture_purpose as text check (value in ('hunting', 'pestControl'));
+create domain safety_condition as text check (value in ('refused', 'held', 'condemned'));
+create domain weight as integer check (value between 1 and 500000);
 
 create table captures (
   id uuid primary key default gen_random_uuid(),
   org_id uuid not null default actor_org(),
   hunter_id uuid not null,
-  code text not null unique check (length(code) = 12),
-  species text not null check (species in ('deer', 'boar', 'bear', 'other')),
+  code capture_code not null unique,
+  species species not null,
   species_other text,
   captured_at timestamptz(3) not null,
   place_name text not null,
   lat double precision,
   lng double precision,
-  method text not null check (method in ('trap', 'gun')),
-  sex text not null check (sex in ('male', 'female', 'unknown')),
-  age_class text not null check (age_class in ('adult', 'subadult', 'juvenile', 'unknown')),
-  estimated_grams integer check (estimated_grams between 1 and 500000),
+  method capture_method not null,
+  sex sex not null,
+  age_class age_class not null,
+  estimated_grams weight,
   notes text not null default '',
   photo_ids uuid[] not null default '{}' check (cardinality(photo_ids) <= 3),
   municipality text,
-  purpose text check (purpose in ('hunting', 'pestControl')),
+  purpose capture_purpose,
   -- Prefectures print their own numbers.
   mesh_override text,
   mesh_code text generated always as (coalesce(mesh_override, mesh_of(lat::numeric, lng::numeric))) stored,
@@ -31,7 +42,7 @@ create table captures (
   hygiene jsonb not null default '{}',
   place_key text not null generated always as (search_key(place_name)) stored,
   status text not null default 'registered',
-  condition text check (condition in ('refused', 'held', 'condemned')),
+  condition safety_condition,
   recorded_by uuid not null default actor_id(),
   constraint captures_species_named check (species <> 'other' or species_other is not null),
   constraint captures_place_given check (place_name ~ '[^[:space:]　]' or lat is not null),

@@ -6,7 +6,7 @@ create table receptions (
   received_at timestamptz(3) not null,
   received_on date not null generated always as (japan_day(received_at)) stored,
   received_by uuid not null default actor_id(),
-  carcass_grams integer not null check (carcass_grams between 1 and 500000),
+  carcass_grams weight not null,
   temp_note text not null default '',
   temperature_tenths integer,
   inspection text check (inspection in ('passed', 'abnormal')),

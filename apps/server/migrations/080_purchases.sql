@@ -39,7 +39,7 @@ create table part_weights (
   capture_id uuid not null,
   purchase_id uuid not null references purchases on delete cascade,
   part_type_id uuid not null,
-  grams integer not null check (grams between 1 and 500000),
+  grams weight not null,
   yen_per_kg integer not null,
   line_yen integer not null,
   primary key (purchase_id, part_type_id),

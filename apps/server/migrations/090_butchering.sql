@@ -32,7 +32,7 @@ create table butchered_parts (
   hunter_id uuid not null,
   capture_id uuid not null,
   part_type_id uuid not null,
-  grams integer not null check (grams between 1 and 500000),
+  grams weight not null,
   primary key (capture_id, part_type_id),
   foreign key (capture_id, org_id) references butcherings (capture_id, org_id) on delete cascade,
   foreign key (capture_id, org_id, hunter_id) references captures (id, org_id, hunter_id),

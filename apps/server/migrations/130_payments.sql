@@ -68,7 +68,8 @@ create table transfer_files (
 -- With one open file at most, no hunter can be in two.
 create unique index transfer_files_one_open on transfer_files (org_id) where state = 'open';
 create index on transfer_files (org_id, month);
-call log_changes('transfer_files');
+-- A hunter's balance says what is on its way, so they hear that a file changed. They cannot read it.
+call log_changes('transfer_files', audience => 'hunters');
 call open_to_admins('transfer_files');
 grant insert, update (state) on transfer_files to gm_admin;
 

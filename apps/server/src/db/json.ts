@@ -16,6 +16,9 @@ const DEFAULT_PAGE_SIZE = 50;
 interface PagedQuery {
   select: Fragment;
   from: Fragment;
+  as: string;
+  /** Joined to the page's own rows, once those have been chosen. */
+  joins?: Fragment;
   where?: Fragment;
   /** A sort key that is never null, and the id that breaks its ties. Back them with an index. */
   orderBy: [key: Fragment, id: Fragment];
@@ -25,7 +28,7 @@ interface PagedQuery {
 /** One page by keyset, so the last page is as quick as the first. The cursor is the last row's key and id, in hex. */
 export function jsonPage(
   { cursor, limit = DEFAULT_PAGE_SIZE }: PageQuery,
-  { select, from, where, orderBy: [key, id], ascending }: PagedQuery,
+  { select, from, as, joins = sql``, where, orderBy: [key, id], ascending }: PagedQuery,
 ) {
   const [direction, beyond] = ascending ? [sql`asc`, sql`>`] : [sql`desc`, sql`<`];
   const [lastId = "", ...lastKey] = Buffer.from(cursor ?? "", "hex")
@@ -37,14 +40,18 @@ export function jsonPage(
     select json_build_object(
       'items', coalesce(array_to_json((array_agg(item))[:${size}]), '[]'),
       'nextCursor', case when count(*) > ${size}
-        then encode(convert_to((array_agg(id))[${size}] || ' ' || (to_json((array_agg(key))[${size}]) #>> '{}'), 'UTF8'), 'hex') end
+        then encode(convert_to((array_agg(page_id))[${size}] || ' ' || (to_json((array_agg(page_key))[${size}]) #>> '{}'), 'UTF8'), 'hex') end
     )
     from (
-      select ${jsonRow(sql`select ${select}`)} as item, ${key} as key, ${id} as id
-      from ${from}
-      where ${allOf(where, cursor && sql`(${key}, ${id}) ${beyond} (${lastKey.join(" ")}, ${lastId})`)}
-      order by ${key} ${direction}, ${id} ${direction}
-      limit ${size} + 1
+      select item, page_key, page_id
+      from (
+        select ${sql(as)}.*, ${key} as page_key, ${id} as page_id
+        from ${from} ${sql(as)}
+        where ${allOf(where, cursor && sql`(${key}, ${id}) ${beyond} (${lastKey.join(" ")}, ${lastId})`)}
+        order by ${key} ${direction}, ${id} ${direction}
+        limit ${size} + 1
+      ) ${sql(as)} ${joins}, lateral (select ${select}) item
+      order by page_key ${direction}, page_id ${direction}
     ) page
   )`;
 }
@@ -55,11 +62,11 @@ export async function load<T>(tx: Transaction, json: Fragment): Promise<T> {
   return found(rows.flatMap(({ value }) => (value === null ? [] : [value])));
 }
 
-/** JSON text on its way from the database to the wire. */
+/** JSON on its way from the database to the wire. It stays as bytes: decoding Japanese costs more than routing it. */
 export class JsonText<T> {
-  constructor(readonly text: string) {}
+  constructor(readonly bytes: Buffer) {}
 
   parse(): T {
-    return JSON.parse(this.text);
+    return JSON.parse(this.bytes.toString());
   }
 }

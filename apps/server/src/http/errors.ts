@@ -33,7 +33,8 @@ function fromDatabase({ code, message, detail, constraint_name: constraint = "" 
   if (declared) return declared();
   if (code === "42501") return commonRefusals.not_permitted();
   if (code.startsWith("23")) return commonRefusals.conflicts_with_records();
-  if (code.startsWith("22")) return commonRefusals.unreadable_request({ cause: "a value is out of range" });
+  if (code.startsWith("22"))
+    return commonRefusals.unreadable_request({ cause: { en: "a value is out of range", ja: "値が範囲外です" } });
   if (code === "53100") return commonRefusals.storage_full();
   // Lost connections, deadlocks and a shutdown all pass.
   if (/^(08|40|53|57|58)/.test(code)) return commonRefusals.service_unavailable();

@@ -69,7 +69,7 @@ function send(route: Route, answer: unknown, reply: FastifyReply) {
   if (!route.reply) return reply.code(204).send();
   return reply
     .type("application/json; charset=utf-8")
-    .send(answer instanceof JsonText ? answer.text : JSON.stringify(answer));
+    .send(answer instanceof JsonText ? answer.bytes : JSON.stringify(answer));
 }
 
 /** Serves one route of the contract: token, role and shape are checked, in that order, before its handler runs. */

@@ -1,4 +1,5 @@
 // Generated from the contract and the database's catalogue, so that a new route or table cannot be missed.
+import { changeLogApi } from "@game-meat/contract/change-log";
 import { allows } from "@game-meat/contract/core/route";
 import { describe, expect } from "vitest";
 import { clientOf } from "../../../../testing/client";
@@ -86,8 +87,21 @@ test("no outsider's socket heard of any of that", async ({ cast }) => {
     const secrets = await secretsFrom(person, cast);
     const { events } = cast.sockets[at];
     expect(events).toContainEqual({ type: "ready" });
-    expect(events.filter(({ id, captureId }) => secrets.has(id) || secrets.has(captureId))).toEqual([]);
+    const isForAllHunters = ({ table }) => table === "transfer_files" && person === cast.neighbour;
+    const overheard = events.filter(({ id, captureId }) => secrets.has(id) || secrets.has(captureId));
+    expect(overheard.filter((event) => !isForAllHunters(event))).toEqual([]);
   }
+});
+
+test("the change log shows all of that, page by page", async ({ cast: { p, tables } }) => {
+  const logged = new Set();
+  for (let cursor; cursor !== null; ) {
+    const { items, nextCursor } = await p.admin.call(changeLogApi.list, { query: { cursor, limit: 200 } });
+    for (const { table } of items) logged.add(table);
+    cursor = nextCursor;
+  }
+  const unlogged = tables.map(({ name }) => name).filter((name) => !logged.has(name));
+  expect(unlogged).toEqual(["change_log", "counters", "invites", "notifications"]);
 });
 
 test("by direct SQL, no outsider reads, changes, deletes or adds to any table's rows", async ({ server, cast }) => {

@@ -6,7 +6,7 @@ import { readScan } from "@game-meat/domain/safety";
 import { jsonPage } from "../../db/json";
 import { allOf, sql } from "../../db/sql";
 import { personMatches } from "../users/queries";
-import { captureSummaryColumns } from "./queries";
+import { captureSummary } from "./queries";
 
 /** By the start of its code, its tag's number, its place or its hunter. */
 function captureMatches(search: string) {
@@ -29,8 +29,9 @@ export const capturePageJson = (query: QueryOf<typeof capturesApi.list>) => {
     receivedTo && sql`received_on <= ${receivedTo}`,
   );
   return jsonPage(query, {
-    select: captureSummaryColumns(),
-    from: sql`captures c`,
+    ...captureSummary(),
+    from: sql`captures`,
+    as: "c",
     where: allOf(
       status && sql`c.status = ${status}`,
       species && sql`c.species = ${species}`,

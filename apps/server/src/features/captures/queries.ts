@@ -3,35 +3,51 @@ import { jsonRow, jsonRows, load } from "../../db/json";
 import { type Fragment, sql, type Transaction } from "../../db/sql";
 
 // Each of these reads a capture aliased `c`. A list takes the short form; the detail passes in its further columns.
+// A joined row becomes a nested object, or null. "offset 0" keeps each join one index lookup, whatever the statistics say.
 
-const hunterJson = (more = sql``) =>
-  jsonRow(sql`select u.id, u.display_name as "displayName" ${more} from users u where u.id = c.hunter_id`);
+const joined = (name: string, query: Fragment) => sql`left join lateral (${query} offset 0) ${sql(name)} on true`;
 
-const receptionJson = (more = sql``) =>
-  jsonRow(sql`
-    select r.id, r.revision, r.received_at as "receivedAt", r.carcass_grams as "carcassGrams", r.tag_number as "tagNumber" ${more}
-    from receptions r where r.capture_id = c.id`);
+const hunter = (more = sql``) =>
+  joined("hunter", sql`select u.id, u.display_name as "displayName" ${more} from users u where u.id = c.hunter_id`);
 
-const purchaseJson = (more = sql``) =>
-  jsonRow(sql`
-    select p.id, p.revision, p.subtotal_yen as "subtotalYen", p.tax_yen as "taxYen", p.total_yen as "totalYen" ${more}
-    from purchases p where p.capture_id = c.id`);
+const reception = (more = sql``) =>
+  joined(
+    "reception",
+    sql`
+      select r.id, r.revision, r.received_at as "receivedAt", r.carcass_grams as "carcassGrams", r.tag_number as "tagNumber" ${more}
+      from receptions r where r.capture_id = c.id`,
+  );
 
-const butcheringJson = (more = sql``) =>
-  jsonRow(sql`
-    select b.id, b.revision, yield_pct(b.meat_grams, r.carcass_grams) as "yieldPct", b.left_grams as "leftGrams" ${more}
-    from butcherings b join receptions r using (capture_id) where b.capture_id = c.id`);
+const purchase = (more = sql``) =>
+  joined(
+    "purchase",
+    sql`
+      select p.id, p.revision, p.subtotal_yen as "subtotalYen", p.tax_yen as "taxYen", p.total_yen as "totalYen" ${more}
+      from purchases p where p.capture_id = c.id`,
+  );
+
+const butchering = (more = sql``) =>
+  joined(
+    "butchering",
+    sql`
+      select b.id, b.revision, yield_pct(b.meat_grams, reception."carcassGrams") as "yieldPct", b.left_grams as "leftGrams" ${more}
+      from butcherings b where b.capture_id = c.id`,
+  );
 
 const ownColumns = () => sql`
   c.id, c.code, c.status, c.condition, c.species, c.species_other as "speciesOther", c.captured_at as "capturedAt",
   c.place_name as "placeName", c.mesh_code as "meshCode"`;
 
-/** The status says which stages exist, which spares looking for the others. */
-export const captureSummaryColumns = () => sql`
-  ${ownColumns()}, ${hunterJson()} as hunter,
-  case when c.status <> 'registered' then ${receptionJson()} end as reception,
-  case when c.status not in ('registered', 'received') then ${purchaseJson()} end as purchase,
-  case when c.status in ('butchered', 'processed') then ${butcheringJson()} end as butchering`;
+export const captureSummary = () => ({
+  select: sql`${ownColumns()}, hunter, reception, purchase, butchering`,
+  joins: sql`${hunter()} ${reception()} ${purchase()} ${butchering()}`,
+});
+
+/** Selects the summary of each of some `animals`, a FROM item that names them `c`. A WHERE or ORDER BY may follow. */
+export function summariesOf(animals = sql`captures c`) {
+  const { select, joins } = captureSummary();
+  return sql`select ${select} from ${animals} ${joins}`;
+}
 
 const purchaseDetail = () => sql`,
   p.rank_id as "rankId", (select name from ranks where id = p.rank_id) as "rankName", (select use from ranks where id = p.rank_id) as use,
@@ -58,21 +74,22 @@ const restrictionsJson = () =>
 
 const ownDetail = () => sql`
   ${ownColumns()}, c.revision, c.lat, c.lng, c.method, c.sex, c.age_class as "ageClass", c.estimated_grams as "estimatedGrams",
-  c.notes, c.photo_ids as "photoIds", c.municipality, c.purpose, c.mesh_override as "meshOverride", c.hygiene,
-  ${hunterJson(sql`, u.phone`)} as hunter`;
+  c.notes, c.photo_ids as "photoIds", c.municipality, c.purpose, c.mesh_override as "meshOverride", c.hygiene, hunter`;
 
-export const captureColumns = () => sql`
-  ${ownDetail()}, ${receptionJson(receptionDetail())} as reception, ${purchaseJson(purchaseDetail())} as purchase,
-  ${butcheringJson(butcheringDetail())} as butchering, ${restrictionsJson()} as restrictions`;
+const hunterDetail = () => hunter(sql`, u.phone`);
+
+/** Selects whole captures. A WHERE on `c` follows. */
+export const capturesInFull = () => sql`
+  select ${ownDetail()}, reception, purchase, butchering, ${restrictionsJson()} as restrictions
+  from captures c ${hunterDetail()} ${reception(receptionDetail())} ${purchase(purchaseDetail())} ${butchering(butcheringDetail())}`;
 
 /** A capture that was made a moment ago has no stages to look for. */
 export const newCaptureJson = (code: string) =>
   jsonRow(sql`
     select ${ownDetail()}, null as reception, null as purchase, null as butchering, '[]'::json as restrictions
-    from captures c where c.code = ${code}`);
+    from captures c ${hunterDetail()} where c.code = ${code}`);
 
-export const captureJsonWhere = (condition: Fragment) =>
-  jsonRow(sql`select ${captureColumns()} from captures c where ${condition}`);
+export const captureJsonWhere = (condition: Fragment) => jsonRow(sql`${capturesInFull()} where ${condition}`);
 
 export const captureJson = (id: string) => captureJsonWhere(sql`c.id = ${id}`);
 

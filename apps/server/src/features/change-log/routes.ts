@@ -11,7 +11,7 @@ const namesJson = () => sql`(
     from (
       select distinct value as id
       from (select * from jsonb_each_text(l.before) union all select * from jsonb_each_text(l.after)) cells
-      where key ~ '^id$|_id$|_by$|^supersedes$' and key not in ('org_id', 'login_id') and value is not null
+      where key ~ '^id$|_id$|_by$|^supersedes$' and key not in ('org_id', 'login_id', 'confirm_by') and value is not null
     ) ids offset 0
   ) named
 )`;
@@ -25,8 +25,9 @@ export const changeLogRoutes = implement(changeLogApi, {
           ${jsonRow(sql`select u.id, u.display_name as "displayName" from users u where u.id = l.user_id`)} as user`,
         // Fenced off, or the planner walks the whole log by time in the hope of meeting the record early.
         from: recordId
-          ? sql`(select * from change_log where record_id = ${recordId} or capture_id = ${recordId} offset 0) l`
-          : sql`change_log l`,
+          ? sql`(select * from change_log where record_id = ${recordId} or capture_id = ${recordId} offset 0)`
+          : sql`change_log`,
+        as: "l",
         where: allOf(
           userId && sql`l.user_id = ${userId}`,
           from && sql`l.at >= ${japanInstant(from)}`,

@@ -4,7 +4,7 @@ import { type DocumentRequest, documentRefusals, MAX_DELIVERIES } from "@game-me
 import type { Delivery } from "@game-meat/domain/documents/content";
 import { jsonRows, load } from "../../db/json";
 import { sql, type Transaction } from "../../db/sql";
-import { captureSummaryColumns } from "../captures/queries";
+import { summariesOf } from "../captures/queries";
 
 const deliveriesJson = (ids: string[]) =>
   jsonRows(sql`
@@ -46,7 +46,7 @@ export async function gatherDeliveries(tx: Transaction, request: DocumentRequest
     load<CaptureSummary[]>(
       tx,
       jsonRows(
-        sql`select ${captureSummaryColumns()} from captures c where c.id = any(${ids}) and c.status = 'received' and c.condition is distinct from 'condemned'`,
+        sql`${summariesOf()} where c.id = any(${ids}) and c.status = 'received' and c.condition is distinct from 'condemned'`,
       ),
     );
   return {

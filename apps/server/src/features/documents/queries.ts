@@ -35,7 +35,8 @@ export const documentPageJson = ({
 }: QueryOf<typeof documentsApi.list>) =>
   jsonPage(page, {
     select: summaryColumns(),
-    from: sql`documents d`,
+    from: sql`documents`,
+    as: "d",
     where: allOf(
       deleted ? sql`d.state = 'deleted'` : sql`d.state <> 'deleted'`,
       type && sql`d.type = ${type}`,

@@ -4,7 +4,7 @@ import { normalizeCode } from "@game-meat/domain/codes";
 import { readScan } from "@game-meat/domain/safety";
 import { jsonPage, jsonRow, jsonRows, load } from "../../db/json";
 import { allOf, type Fragment, sql, type Transaction } from "../../db/sql";
-import { captureSummaryColumns } from "../captures/queries";
+import { summariesOf } from "../captures/queries";
 
 // Each of these reads a lot aliased `l`.
 
@@ -19,7 +19,7 @@ const lotColumns = () => sql`
   (select sum(p.subtotal_yen::bigint * s.grams / b.meat_grams)
    from lot_sources s join butcherings b using (capture_id) join purchases p using (capture_id) where s.lot_id = l.id) as "meatCostYen",
   ${jsonRows(sql`
-    select s.grams, ${jsonRow(sql`select ${captureSummaryColumns()}`)} as capture
+    select s.grams, ${jsonRow(summariesOf(sql`(select c.*) c`))} as capture
     from lot_sources s join captures c on c.id = s.capture_id where s.lot_id = l.id order by c.captured_at, c.id`)} as sources,
   ${jsonRows(sql`
     select id, revision, buyer_name as "buyerName", buyer_contact as "buyerContact", shipped_on as "shippedOn", grams,
@@ -51,7 +51,8 @@ function lotMatches(search: string) {
 export const lotPageJson = ({ search, inStock, ...page }: QueryOf<typeof lotsApi.list>) =>
   jsonPage(page, {
     select: summaryColumns(),
-    from: sql`lots l`,
+    from: sql`lots`,
+    as: "l",
     where: allOf(search && lotMatches(search), inStock && sql`l.shipped_grams < l.grams`),
     orderBy: [inStock ? sql`coalesce(l.expires_on, '2999-12-31')` : sql`l.produced_on`, sql`l.id`],
     ascending: inStock,

@@ -13,7 +13,8 @@ export const notificationRoutes = implement(notificationsApi, {
     db.read(
       jsonPage(query, {
         select: sql`n.id, n.kind, n.capture_id as "captureId", ${subjectJson()} as capture, n.facts, n.read, n.created_at as "createdAt"`,
-        from: sql`notifications n`,
+        from: sql`notifications`,
+        as: "n",
         orderBy: [sql`n.created_at`, sql`n.id`],
       }),
     ),

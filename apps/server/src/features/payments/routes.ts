@@ -21,7 +21,8 @@ export const paymentRoutes = implement(paymentsApi, {
     db.read(
       jsonPage(query, {
         select: paymentColumns(),
-        from: sql`payments p`,
+        from: sql`payments`,
+        as: "p",
         where: allOf(query.hunterId && sql`p.hunter_id = ${query.hunterId}`),
         orderBy: [sql`p.paid_on`, sql`p.id`],
       }),

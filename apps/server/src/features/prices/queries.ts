@@ -37,6 +37,7 @@ export const versionPageJson = (page: PageQuery) =>
     select: sql`
       ${versionColumns()}, created_at as "createdAt", staff_name(created_by) as "createdBy",
       (select count(*) from unit_prices where version_id = v.id) as "priceCount"`,
-    from: sql`price_versions v`,
+    from: sql`price_versions`,
+    as: "v",
     orderBy: [sql`saved_order`, sql`id`],
   });

@@ -4,12 +4,12 @@ import { japanDay } from "@game-meat/domain/calendar";
 import { jsonRow, jsonRows } from "../../db/json";
 import { type Fragment, sql } from "../../db/sql";
 import { implement } from "../../http/handlers";
-import { captureSummaryColumns } from "../captures/queries";
+import { summariesOf } from "../captures/queries";
 
 const queueJson = (animals: Fragment, order: Fragment) =>
   jsonRow(sql`
     select (select count(*) from ${animals}),
-      ${jsonRows(sql`select ${captureSummaryColumns()} from ${animals} order by ${order} limit 10`)} as items`);
+      ${jsonRows(summariesOf(sql`(select c.* from ${animals} order by ${order} limit 10) c`))} as items`);
 
 const waitingAt = (status: Status) =>
   queueJson(sql`captures c where c.status = ${status} and c.condition is null`, sql`c.captured_at, c.id`);

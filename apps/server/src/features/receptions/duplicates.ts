@@ -1,9 +1,8 @@
 import { jsonList, jsonRow } from "../../db/json";
 import { type Fragment, sql } from "../../db/sql";
-import { captureSummaryColumns } from "../captures/queries";
+import { summariesOf } from "../captures/queries";
 
-const summaryJson = (id: Fragment) =>
-  jsonRow(sql`select ${captureSummaryColumns()} from captures c where c.id = ${id}`);
+const summaryJson = (id: Fragment) => jsonRow(sql`${summariesOf()} where c.id = ${id}`);
 
 /** The capture may be either one of a pair. */
 export const duplicatesJson = (id: string) =>

@@ -1,10 +1,9 @@
 import { jsonRow, jsonRows } from "../../db/json";
 import { type Fragment, sql } from "../../db/sql";
-import { captureSummaryColumns } from "../captures/queries";
+import { summariesOf } from "../captures/queries";
 import { lotsJson } from "../lots/queries";
 
-const animalsJson = (ids: Fragment) =>
-  jsonRows(sql`select ${captureSummaryColumns()} from captures c where c.id = any (${ids}) order by c.captured_at`);
+const animalsJson = (ids: Fragment) => jsonRows(sql`${summariesOf()} where c.id = any (${ids}) order by c.captured_at`);
 
 const butcheredOnTheSameDays = () => sql`array(
   select other.capture_id

@@ -2,12 +2,12 @@ import { traceApi } from "@game-meat/contract/trace";
 import { jsonRow, jsonRows } from "../../db/json";
 import { type Fragment, sql } from "../../db/sql";
 import { implement } from "../../http/handlers";
-import { captureColumns } from "../captures/queries";
+import { capturesInFull } from "../captures/queries";
 import { lotsJson } from "../lots/queries";
 
 const chainJson = (start: Fragment, animals: Fragment, lots: Fragment) =>
   jsonRow(sql`
-    select ${jsonRows(sql`select ${captureColumns()} from captures c where ${animals} order by c.captured_at`)} as animals, ${lotsJson(lots)} as lots
+    select ${jsonRows(sql`${capturesInFull()} where ${animals} order by c.captured_at`)} as animals, ${lotsJson(lots)} as lots
     where exists (${start})`);
 
 export const traceRoutes = implement(traceApi, {

@@ -20,7 +20,8 @@ export const byReading = () => sql`search_key(coalesce(nullif(u.kana, ''), u.dis
 export const userPageJson = ({ group, search, active, ...page }: QueryOf<typeof usersApi.list>) =>
   jsonPage(page, {
     select: userColumns(),
-    from: sql`users u`,
+    from: sql`users`,
+    as: "u",
     where: allOf(
       group && sql`(u.role = 'hunter') = ${group === "hunters"}`,
       search && personMatches(search),
