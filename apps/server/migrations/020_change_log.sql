@@ -12,7 +12,7 @@ create table change_log (
   at timestamptz(3) not null default now()
 );
 create index on change_log (org_id, at, id);
-create index on change_log (user_id, at, id);
+create index on change_log (org_id, user_id, at, id);
 create index on change_log (record_id);
 create index on change_log (capture_id) where capture_id is not null;
 call open_to_admins('change_log');

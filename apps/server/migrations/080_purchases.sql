@@ -21,7 +21,7 @@ create table purchases (
   foreign key (org_id, price_version_id) references price_versions (org_id, id),
   foreign key (org_id, graded_by) references users (org_id, id)
 );
-create index on purchases (org_id, rank_id);
+create index on purchases (org_id, rank_id) include (capture_id, hunter_id, purchased_grams, tax_percent, subtotal_yen, total_yen);
 create index on purchases (hunter_id);
 call count_revisions('purchases');
 call log_changes('purchases');
@@ -74,8 +74,9 @@ for each row when (new.species <> old.species) execute function fix_species_of_g
 create function keep_used_tax_rate() returns trigger language plpgsql as $$
 begin
   if exists (
-    select from purchases p join receptions r using (capture_id) join ranks k on k.id = p.rank_id
-    where p.org_id = old.org_id and k.use = old.use and p.tax_percent = old.percent and r.received_on >= old.effective_from
+    select from receptions r,
+      lateral (select p.tax_percent, k.use from purchases p join ranks k on k.id = p.rank_id where p.capture_id = r.capture_id offset 0) p
+    where r.org_id = old.org_id and r.received_on >= old.effective_from and p.use = old.use and p.tax_percent = old.percent
       and not exists (
         select from tax_rates later
         where later.org_id = old.org_id and later.use = old.use and later.effective_from > old.effective_from

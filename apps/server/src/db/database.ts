@@ -101,8 +101,10 @@ export class ActorDatabase {
   }
 
   private async batch<T>(statements: Fragment[], reply: Fragment) {
-    const results = await this.pool.batch([this.enter(this.pool), ...statements, reply.raw() as Fragment]);
-    const bytes = (results.at(-1) as Buffer[][])[0]?.[0];
+    // This marks the query itself, which a batch then takes like any other.
+    reply.raw();
+    const results = await this.pool.batch([this.enter(this.pool), ...statements, reply]);
+    const bytes: Buffer | undefined = results.at(-1)?.[0]?.[0];
     if (!bytes) throw commonRefusals.not_found();
     return new JsonText<T>(bytes);
   }

@@ -28,7 +28,7 @@ export async function connectPostgres(url: string, ownerUrl = url, migrations?: 
     // Shorter than the app waits, so that an outage is answered as one.
     queue_timeout: 12,
     backoff: (attempt) => Math.min(0.1 * 2 ** attempt, 2),
-    connection: { role: "gm_server", TimeZone: "UTC", jit: "off", application_name: "game-meat" },
+    connection: { role: "gm_server", TimeZone: "UTC", jit: "off", work_mem: "16MB", application_name: "game-meat" },
   });
   return {
     pool,
