@@ -10,7 +10,7 @@ import { freePort, waitFor } from "./wait";
 const output = (command, ...args) => execFileSync(command, args, { encoding: "utf8" }).trim();
 
 /** A throw-away cluster from the Postgres on this machine. */
-export async function startPostgres() {
+export async function startPostgres(overrides = []) {
   const bin = output("pg_config", "--bindir");
   const folder = mkdtempSync(join(tmpdir(), "game-meat-pg-"));
   // Postgres refuses to run as root.
@@ -32,6 +32,7 @@ export async function startPostgres() {
     "unix_socket_directories=",
     "fsync=off",
     "timezone=America/Los_Angeles",
+    ...overrides,
   ];
   const launch = () =>
     spawn(

@@ -1,6 +1,6 @@
 import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdtempSync, readFileSync, rmSync } from "node:fs";
+import { existsSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { createServer } from "node:http";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -8,7 +8,7 @@ import { promisify } from "node:util";
 import { freePort, waitFor } from "./wait";
 
 // npm names the workspace's root in whichever of its folders a suite runs.
-const CLI = join(process.env.npm_config_local_prefix ?? ".", "apps/server/dist/cli.js");
+export const CLI = join(process.env.npm_config_local_prefix ?? ".", "apps/server/dist/cli.js");
 const ONE_PIXEL = Buffer.from(
   "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAADElEQVR4nGO4/+IGAAVJAqC6w3qyAAAAAElFTkSuQmCC",
   "base64",
@@ -22,6 +22,12 @@ async function serveTiles() {
   );
   await once(server, "listening");
   return server;
+}
+
+/** The most memory that a process has held so far. Linux only, and NaN once it has ended. */
+export function peakMbOf(pid) {
+  const status = existsSync(`/proc/${pid}`) ? readFileSync(`/proc/${pid}/status`, "utf8") : "";
+  return Math.round(/VmHWM:\s*(\d+)/.exec(status)?.[1] / 1024);
 }
 
 export const runCommand = async (env, ...args) =>
@@ -56,8 +62,7 @@ export async function startProduct({ command = "serve", variables = {} } = {}) {
   return {
     url,
     pid: server.pid,
-    /** The most memory that the process has held so far. Linux only. */
-    peakMb: () => Math.round(/VmHWM:\s*(\d+)/.exec(readFileSync(`/proc/${server.pid}/status`, "utf8"))[1] / 1024),
+    peakMb: () => peakMbOf(server.pid),
     cli,
     output: () => output,
     createOrganization: async ({ name, loginId, language }) =>
