@@ -7,10 +7,12 @@ import { PdfRenderer } from "takumi-pdf";
 
 const port = parentPort as MessagePort;
 const { resolve } = createRequire(import.meta.url);
-const fonts = ["400Regular", "700Bold"].map((weight) =>
-  readFileSync(resolve(`@expo-google-fonts/noto-sans-jp/${weight}/NotoSansJP_${weight}.ttf`)),
-);
 const renderer = new PdfRenderer();
+// The renderer takes its own copy, so these bytes need not be kept.
+for (const weight of ["400Regular", "700Bold"])
+  await renderer.registerFont(
+    readFileSync(resolve(`@expo-google-fonts/noto-sans-jp/${weight}/NotoSansJP_${weight}.ttf`)),
+  );
 
 const pixels = (mm: number) => (mm * 96) / 25.4;
 const PAGE_NUMBERS = `<div style="width:100%;text-align:center;font-size:8pt"><span class="pageNumber"></span> / <span class="totalPages"></span></div>`;
@@ -25,7 +27,6 @@ port.on("message", ({ title, language, sheet, html }: Printable) =>
       metadata: { title },
       lang: language,
       uncoveredText: "placeholder",
-      fonts,
     })
     .then((pdf) => port.postMessage(pdf)),
 );

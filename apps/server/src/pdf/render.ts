@@ -18,7 +18,7 @@ function release() {
 
 async function renderNow(printable: Printable): Promise<Uint8Array> {
   clearTimeout(idle);
-  worker ??= new Worker(workerScript("pdf"));
+  worker ??= new Worker(workerScript("pdf"), { resourceLimits: { maxYoungGenerationSizeMb: 4 } });
   worker.ref();
   worker.postMessage(printable);
   try {
