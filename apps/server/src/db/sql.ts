@@ -21,6 +21,8 @@ export const driverOptions = {
     },
     total: { to: 20, from: [20], serialize: String, parse: Number },
   },
+  // Our domains travel as text. Looking them up would take a second connection, which the embedded database lacks.
+  fetch_types: false,
   onnotice: () => {},
 } as postgres.Options<Record<never, never>>;
 
