@@ -29,7 +29,7 @@ test("one action closes the month, with tax rounded once", async ({ p, open }) =
   await register(p);
   for (let count = 0; count < 3; count++) await p.graded({ parts: p.parts(2504, 4000) });
   const admin = await open(p.admin, "/month-close?month=2026-11", DESKTOP);
-  await button(admin, /^Issue invoices for 1/).click();
+  await button(admin, "Issue invoices for 1 hunter").click();
   await confirm(admin);
   await expect(seen(admin, "Every graded delivery is on an invoice.")).toBeVisible();
   await expect(seen(admin, "¥43,778")).toBeVisible();
@@ -43,7 +43,7 @@ test("an office's list of hunters is previewed, then added", async ({ p, open })
   const buffer = Buffer.from("猟友会名簿\r\n\r\n氏名,ふりがな\r\n見本 髙志,みほん たかし\r\n");
   await (await chooser).setFiles({ name: "名簿.csv", mimeType: "text/csv", buffer });
   await expect(seen(admin, "見本 髙志")).toBeVisible();
-  await save(admin, "Add 1 hunters");
+  await save(admin, "Add 1 hunter");
   await expect(admin).toHaveURL(/\/hunters$/);
   await expect(seen(admin, "見本 髙志")).toBeVisible();
 });

@@ -5,11 +5,11 @@ import type { Take } from "./check-request";
 export const registrationText = defineText({
   en: {
     invoiceRegNo: "Registration number",
-    checkDigit: "This number's check digit does not match. If it is a corporation's, check it for a slip.",
+    checkDigit: "The registration number's check digit does not match. If it is a corporation's, check it for a slip.",
   },
   ja: {
     invoiceRegNo: "登録番号",
-    checkDigit: "検査数字が一致しません。法人の場合は、入力の誤りがないか確認してください。",
+    checkDigit: "登録番号の検査数字が一致しません。法人の場合は、入力の誤りがないか確認してください。",
   },
 });
 

@@ -10,6 +10,7 @@ import { useState } from "react";
 import { usePages } from "../../api/reads";
 import { useUser } from "../../api/session";
 import { commonText } from "../../i18n/common-text";
+import { counted } from "../../i18n/counted";
 import { defineText, useLanguage, useText } from "../../i18n/language";
 import type { Params } from "../../navigation/screens";
 import { useNavigate } from "../../navigation/use-navigate";
@@ -30,7 +31,7 @@ import { captureText } from "./text";
 const text = defineText({
   en: {
     select: "Select",
-    show: (count: number) => `Show ${count} QR codes`,
+    show: (count: number) => `Show ${counted(count, "QR code")}`,
     noMatch: "No captures match",
     widen: "Try fewer filters.",
   },

@@ -1,3 +1,4 @@
+import { counted } from "../../i18n/counted";
 import { defineText } from "../../i18n/language";
 
 /** The words for an animal's facts, which many screens share. */
@@ -25,7 +26,7 @@ export const captureText = defineText({
     estimatedGrams: "Estimated weight",
     notes: "Notes",
     photos: "Photos",
-    photoCount: (count: number) => `${count} ${count === 1 ? "photo" : "photos"}`,
+    photoCount: (count: number) => counted(count, "photo"),
     receivedAt: "Received at",
     carcassGrams: "Carcass weight",
     tempNote: "Temperature note",

@@ -12,6 +12,7 @@ import { FormScreen } from "../../forms/form-screen";
 import { useField } from "../../forms/use-field";
 import { useRecordForm } from "../../forms/use-record-form";
 import { commonText } from "../../i18n/common-text";
+import { counted } from "../../i18n/counted";
 import { defineText, useLanguage, useText } from "../../i18n/language";
 import type { Params } from "../../navigation/screens";
 import { useNavigate } from "../../navigation/use-navigate";
@@ -41,8 +42,9 @@ const text = defineText({
     final: "An issued document cannot be edited, only superseded.",
     pay: (yen: string) => `Also record paying the ${yen} that is due`,
     paying: "Payment recorded with it",
-    count: (deliveries: number) => `${deliveries} deliveries`,
-    ungraded: (count: number) => `${count} animals in this period are not graded yet, and will be left out.`,
+    count: (deliveries: number) => counted(deliveries, "delivery", "deliveries"),
+    ungraded: (count: number) =>
+      `${counted(count, "animal is", "animals are")} not graded yet in this period, and will be left out.`,
     nothing: "There is nothing to put on this document.",
     notQualified:
       "This hunter has no registration number for these dates. The invoice states the share of tax that you may deduct.",

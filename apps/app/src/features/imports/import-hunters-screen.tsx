@@ -3,6 +3,7 @@ import { importsApi } from "@game-meat/contract/imports";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useState } from "react";
 import { perform } from "../../forms/perform";
+import { counted } from "../../i18n/counted";
 import { defineText, useText } from "../../i18n/language";
 import { useNavigate } from "../../navigation/use-navigate";
 import { Badge } from "../../ui/badge";
@@ -18,7 +19,7 @@ const text = defineText({
     lead: "Use your own list. It needs a heading row with Name; reading, login ID, phone, e-mail, address and registration number are optional. Nothing is saved until you confirm.",
     preview: "Preview",
     exists: "Already added",
-    add: (count: number) => `Add ${count} hunters`,
+    add: (count: number) => `Add ${counted(count, "hunter")}`,
     added: "Added. You can print their invites now.",
     more: (count: number) => `and ${count} more`,
   },

@@ -8,6 +8,7 @@ import { useState } from "react";
 import { call } from "../../api/client";
 import { fetchFile } from "../../api/files";
 import { ApiError } from "../../api/http";
+import { counted } from "../../i18n/counted";
 import { defineText, useText } from "../../i18n/language";
 import { goTo } from "../../navigation/use-navigate";
 import { ask } from "../../ui/ask";
@@ -22,9 +23,9 @@ import { space } from "../../ui/theme";
 const text = defineText({
   en: {
     title: "Issue the invoices",
-    issue: (hunters: number) => `Issue invoices for ${hunters} hunters`,
+    issue: (hunters: number) => `Issue invoices for ${counted(hunters, "hunter")}`,
     allIssued: "Every graded delivery is on an invoice.",
-    ungraded: (count: number) => `${count} animals are not graded yet, and will be left out.`,
+    ungraded: (count: number) => `${counted(count, "animal is", "animals are")} not graded yet, and will be left out.`,
     progress: (done: number, total: number) => `${done} of ${total} issued`,
     stopped: "Nothing is issued twice, so press again to go on.",
     outdated: "Some invoices are outdated by later corrections.",

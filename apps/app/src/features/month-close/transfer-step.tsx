@@ -9,6 +9,7 @@ import { DateField } from "../../forms/fields";
 import { perform } from "../../forms/perform";
 import { useRecordForm } from "../../forms/use-record-form";
 import { commonText } from "../../i18n/common-text";
+import { counted } from "../../i18n/counted";
 import { defineText, useLanguage, useText } from "../../i18n/language";
 import { goTo } from "../../navigation/use-navigate";
 import { Button } from "../../ui/button";
@@ -29,7 +30,7 @@ const text = defineText({
     download: "Download the file",
     markPaid: "Mark as paid",
     cancelFile: "Cancel the file",
-    batch: (hunters: number, yen: string) => `${hunters} hunters, ${yen}`,
+    batch: (hunters: number, yen: string) => `${counted(hunters, "hunter")}, ${yen}`,
     nothingDue: "Nothing is due by transfer.",
     leftOut: "Left out of the file, as their bank details will not do:",
     notPaying: "Making the file pays nobody. Send it to your bank, then mark it as paid here.",

@@ -9,6 +9,7 @@ import { FormDialog } from "../../forms/form-dialog";
 import { perform } from "../../forms/perform";
 import { useRecordForm } from "../../forms/use-record-form";
 import { commonText } from "../../i18n/common-text";
+import { counted } from "../../i18n/counted";
 import { defineText, useLanguage, useText } from "../../i18n/language";
 import { goTo } from "../../navigation/use-navigate";
 import { Button } from "../../ui/button";
@@ -20,7 +21,7 @@ import { paymentText, usePaymentMethods } from "./text";
 const text = defineText({
   en: {
     named: "For particular deliveries",
-    namedCount: (count: number) => `${count} deliveries`,
+    namedCount: (count: number) => counted(count, "delivery", "deliveries"),
     excess: (yen: string) => `This is ${yen} more than is due. The excess carries forward.`,
     remove: "Delete the payment",
   },

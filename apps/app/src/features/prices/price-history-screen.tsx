@@ -1,6 +1,7 @@
 import { pricesApi } from "@game-meat/contract/prices";
 import { formatDay, formatInstant } from "@game-meat/domain/calendar";
 import { usePages } from "../../api/reads";
+import { counted } from "../../i18n/counted";
 import { defineText, useLanguage, useText } from "../../i18n/language";
 import { goTo } from "../../navigation/use-navigate";
 import { PagedList } from "../../ui/paged-list";
@@ -12,7 +13,7 @@ const text = defineText({
   en: {
     from: (day: string) => `From ${day}`,
     saved: (at: string, by: string) => `Saved ${at} by ${by}`,
-    count: (prices: number) => `${prices} prices`,
+    count: (prices: number) => counted(prices, "price"),
     none: "No prices have been saved yet",
   },
   ja: {

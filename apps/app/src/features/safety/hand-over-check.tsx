@@ -1,5 +1,6 @@
 import { type Hygiene, SIGNS, sinceBleeding, unanswered, unfitFindings } from "@game-meat/domain/hygiene";
 import type { Language } from "@game-meat/domain/wording";
+import { counted } from "../../i18n/counted";
 import { defineText, useLanguage, useText } from "../../i18n/language";
 import { Section } from "../../ui/layout";
 import { FactRow } from "../../ui/rows";
@@ -10,7 +11,7 @@ const text = defineText({
     unfit: (findings: string[]) => `Not fit for food: ${findings.join(", ")}`,
     elapsed: "Since bleeding",
     missing: "Not answered",
-    count: (items: number) => `${items} items`,
+    count: (items: number) => counted(items, "item"),
   },
   ja: {
     unfit: (findings) => `食用にできない所見があります：${findings.join("、")}`,

@@ -6,6 +6,7 @@ import { fetchFile } from "../../api/files";
 import { useRead } from "../../api/reads";
 import { perform } from "../../forms/perform";
 import { commonText } from "../../i18n/common-text";
+import { counted } from "../../i18n/counted";
 import { defineText, useLanguage, useText } from "../../i18n/language";
 import type { Params } from "../../navigation/screens";
 import { Button } from "../../ui/button";
@@ -28,7 +29,7 @@ const text = defineText({
     onHand: (kg: string) => `${kg} on hand`,
     reason: "Recall",
     effect: (animals: number) =>
-      `${animals} animals go on hold, and no lot that holds one can ship. The affected lots' public pages say that they are recalled.`,
+      `${counted(animals, "animal goes", "animals go")} on hold, and no lot that holds one can ship. The affected lots' public pages say that they are recalled.`,
   },
   ja: {
     buyers: "連絡する出荷先",
