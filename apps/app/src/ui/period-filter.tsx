@@ -13,9 +13,9 @@ interface Days {
 export function PeriodFilter({ onChange, ...days }: Days & { onChange(change: Days): void }) {
   const t = useText(periodText);
   return (
-    <Row wrap gap="sm" style={{ flexGrow: 1, flexShrink: 1, maxWidth: 420 }}>
+    <Row wrap gap="sm" style={{ flexGrow: 1, flexShrink: 1, maxWidth: 440 }}>
       {(["from", "to"] as const).map((end) => (
-        <Stack key={end} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 160 }}>
+        <Stack key={end} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 200 }}>
           <Labelled label={t[end]}>
             <DateInput
               label={t[end]}
