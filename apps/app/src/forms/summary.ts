@@ -1,6 +1,4 @@
-import type { SummaryRow } from "../ui/ask";
-
-const NOTHING = "—";
+import { NOTHING, type SummaryRow } from "../ui/ask";
 
 const valueIn = (rows: SummaryRow[], label: string) => rows.find((row) => row.label === label)?.value || NOTHING;
 

@@ -12,6 +12,9 @@ import { FactRow } from "./rows";
 import { Text } from "./text";
 import { TextBox } from "./text-box";
 
+/** Stands for a value that is missing, before or after a change. */
+export const NOTHING = "—";
+
 export interface SummaryRow {
   label: string;
   /** A row with no value is left out, unless it had one before. */
@@ -56,7 +59,7 @@ export const dismissQuestion = () => asked.set(undefined);
 function SummaryLine({ label, value, was, note, total }: SummaryRow) {
   const changed = was !== undefined && (
     <Text figure muted>
-      {was} →{" "}
+      {was === NOTHING ? "" : `${was} → `}
       <Text strong variant={total ? "title" : "body"}>
         {value}
       </Text>

@@ -1,10 +1,15 @@
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 import { commonText } from "../i18n/common-text";
 import { currentLanguage } from "../i18n/language";
+import { Row } from "./layout";
 import { Notice, type NoticeProps } from "./notice";
-import { RADIUS, space, useTone } from "./theme";
+import { Text } from "./text";
+import { RADIUS, space, useColors, useTone } from "./theme";
+
+const BRIEF_MS = 3000;
 
 export const hideToast = () => Toast.hide();
 
@@ -16,12 +21,15 @@ export function toast({ action, ...notice }: Pick<NoticeProps, "text" | "tone" |
   };
   Toast.show({
     type: "notice",
-    visibilityTime: action ? 20_000 : 3000,
+    visibilityTime: action ? 20_000 : BRIEF_MS,
     props: { ...notice, action: action && { ...action, onPress } },
   });
 }
 
-export const toastSuccess = (text: string) => toast({ text, tone: "good" });
+/** Good news leaves the title and Back clear. The rest stays at the top, where no keyboard can hide it. */
+export const toastSuccess = (text: string) =>
+  Toast.show({ type: "success", position: "bottom", visibilityTime: BRIEF_MS, text1: text });
+
 export const toastError = (text: string) => toast({ text, tone: "danger" });
 
 export const toastFailure = ({ message }: Error, retry: () => unknown) =>
@@ -29,14 +37,44 @@ export const toastFailure = ({ message }: Error, retry: () => unknown) =>
 
 function ToastBody({ props }: ToastConfigParams<NoticeProps>) {
   const { color } = useTone(props.tone ?? "info");
+  const frame = {
+    width: "92%",
+    maxWidth: 480,
+    borderWidth: 1.5,
+    borderColor: color,
+    borderRadius: RADIUS + 1,
+  } as const;
   return (
-    <View style={{ width: "92%", maxWidth: 480, borderWidth: 1.5, borderColor: color, borderRadius: RADIUS + 1 }}>
+    <View style={[frame, { pointerEvents: props.action ? "auto" : "none" }]}>
       <Notice {...props} />
     </View>
   );
 }
 
-// The library parks a hidden toast off screen, where a screen reader would still find it.
-const config: ToastConfig = { notice: (params) => (params.isVisible ? <ToastBody {...params} /> : null) };
+/** In reverse, so that it stands out from whatever it lies on. Taps go through it. */
+function SuccessBody({ text }: { text: string }) {
+  const { ink, paper } = useColors();
+  const slip = { maxWidth: "92%", padding: space.md, borderRadius: RADIUS, backgroundColor: ink } as const;
+  return (
+    <Row role="status" gap="sm" style={[slip, { pointerEvents: "none" }]}>
+      <CircleCheck aria-hidden size={21} color={paper} />
+      <Text strong color={paper} style={{ flexShrink: 1 }}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
 
-export const ToastHost = () => <Toast type="notice" config={config} topOffset={useSafeAreaInsets().top + space.sm} />;
+// The library parks a hidden toast off screen, where a screen reader would still find it.
+const config: ToastConfig = {
+  notice: (params) => (params.isVisible ? <ToastBody {...params} /> : null),
+  success: ({ isVisible, text1 = "" }) => (isVisible ? <SuccessBody text={text1} /> : null),
+};
+
+/** Clears a footer with a running total, or one above the tabs. */
+const ABOVE_BARS = 168;
+
+export function ToastHost() {
+  const { top, bottom } = useSafeAreaInsets();
+  return <Toast type="notice" config={config} topOffset={top + space.sm} bottomOffset={bottom + ABOVE_BARS} />;
+}

@@ -74,7 +74,7 @@ const text = defineText({
 });
 
 function DocumentDetail({ document }: { document: Document & { fileUrl: string } }) {
-  const t = { ...useText(commonText), ...useText(documentText), ...useText(text) };
+  const t = { ...useText(documentText), ...useText(commonText), ...useText(text) };
   const language = useLanguage();
   const may = {
     supersede: useMay(documentsApi.supersede),

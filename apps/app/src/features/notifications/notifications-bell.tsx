@@ -22,7 +22,7 @@ export function NotificationsBell() {
         label={useText(text).label(unread ?? 0)}
         onPress={() => goTo("Notifications")}
       />
-      <View aria-hidden style={{ position: "absolute", top: 0, right: 0, pointerEvents: "none" }}>
+      <View aria-hidden style={{ position: "absolute", top: -2, left: 24, pointerEvents: "none" }}>
         <CountBadge count={unread} />
       </View>
     </View>

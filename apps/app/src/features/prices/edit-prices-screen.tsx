@@ -13,6 +13,7 @@ import { perform } from "../../forms/perform";
 import { useRecordForm } from "../../forms/use-record-form";
 import { defineText, useLanguage, useText } from "../../i18n/language";
 import { useNavigate } from "../../navigation/use-navigate";
+import { NOTHING } from "../../ui/ask";
 import { Chips, choicesOf } from "../../ui/chips";
 import { Labelled } from "../../ui/labelled";
 import { LoadedScreen } from "../../ui/screen";
@@ -95,7 +96,7 @@ function PricesForm({ list }: { list: PriceList }) {
       summary: () => [],
       review(_, { body }) {
         const saved = pricesByCell(body);
-        const shown = (yen: number | undefined) => (yen === undefined ? "—" : formatYen(yen));
+        const shown = (yen: number | undefined) => (yen === undefined ? NOTHING : formatYen(yen));
         const changes = cells
           .filter(({ key }) => saved.get(key) !== current.get(key))
           .map(({ key, nameIn }) => ({
