@@ -13,6 +13,8 @@ export const menuFor = (role: Role) =>
         ? [
             {
               ...menu,
+              // Only an administrator's menu is long enough to need headings.
+              section: role === "admin" ? menu.section : "work",
               name: name as MenuScreen,
               label: menu.label?.(role) ?? title,
               tab: menu.tabFor?.includes(role) ?? false,

@@ -23,7 +23,7 @@ export default function CaptureScreen({ id }: Params<"Capture">) {
   const language = useLanguage();
   const isHunter = useUser().role === "hunter";
   const read = useCapture(id);
-  const listed = useUndelivered(isHunter && read.error?.passing === true).data?.items.find((each) => each.id === id);
+  const listed = useUndelivered(isHunter && read.error?.passing === true).data?.find((each) => each.id === id);
   const capture = read.data;
 
   if (!capture)

@@ -44,7 +44,7 @@ export default function HunterHome() {
   const language = useLanguage();
   const user = useUser();
   const recent = useRead(capturesApi.list, { query: { limit: 8 } });
-  const undelivered = useUndelivered().data?.items ?? [];
+  const undelivered = useUndelivered().data ?? [];
   const months = useRead(historyApi.get, { query: { by: "month" } }).data?.items;
   // Read here so that the form opens at once, and offers the usual places with no signal.
   useRead(capturesApi.habits, { params: { id: user.id } });

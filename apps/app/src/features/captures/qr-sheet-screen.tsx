@@ -35,12 +35,10 @@ export default function QrSheetScreen({ ids }: Params<"QrSheet">) {
       {ids ? (
         ids
           .split(",")
-          .map((id) => (
-            <ChosenEntry key={id} id={id} listed={undelivered.data?.items.find((capture) => capture.id === id)} />
-          ))
+          .map((id) => <ChosenEntry key={id} id={id} listed={undelivered.data?.find((capture) => capture.id === id)} />)
       ) : (
         <Loaded read={undelivered}>
-          {({ items }) =>
+          {(items) =>
             items.length === 0 ? (
               <Empty title={t.none} />
             ) : (

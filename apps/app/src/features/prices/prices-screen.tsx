@@ -18,7 +18,7 @@ import { Section, Stack } from "../../ui/layout";
 import { Notice } from "../../ui/notice";
 import { ListRow } from "../../ui/rows";
 import { Screen } from "../../ui/screen";
-import { Loaded } from "../../ui/states";
+import { Empty, Loaded } from "../../ui/states";
 import { type Column, Table } from "../../ui/table";
 import { Text } from "../../ui/text";
 import { cellKey, gridOf, pricesByCell } from "./grid";
@@ -28,6 +28,7 @@ const text = defineText({
   en: {
     since: (day: string) => `From ${day}`,
     none: "No prices are in force today.",
+    notBought: "No prices for this species",
     change: "Change prices",
     history: "Price history",
     catalogue: "Ranks and parts",
@@ -36,6 +37,7 @@ const text = defineText({
   ja: {
     since: (day) => `${day}から適用`,
     none: "本日適用される単価はまだありません。",
+    notBought: "この獣種の単価はありません",
     change: "単価を変更",
     history: "単価の履歴",
     catalogue: "ランクと部位",
@@ -49,11 +51,13 @@ function PriceTable({ list, past }: { list: PriceList; past: boolean }) {
   const [species, setSpecies] = useState<Species>("deer");
   const { ranks, parts } = gridOf(list, species, past);
   const prices = pricesByCell(list);
+  const bought = parts.filter((part) => ranks.some((rank) => prices.has(cellKey(rank.id, part.id))));
   const columns: Column<PartType>[] = [
-    { title: t.part, flex: 1.2, cell: ({ name }) => name },
+    { title: t.part, flex: 1.3, cell: ({ name }) => name },
     ...ranks.map((rank) => ({
       title: rank.name,
       figure: true,
+      flex: rank.name.length > 3 ? 1.2 : 1,
       cell: (part: PartType) => {
         const price = prices.get(cellKey(rank.id, part.id));
         return price === undefined ? "—" : groupDigits(price);
@@ -65,11 +69,15 @@ function PriceTable({ list, past }: { list: PriceList; past: boolean }) {
       <Chips label={t.species} choices={choicesOf(SPECIES_NAMES, language)} value={species} onChange={setSpecies} />
       {list.version ? (
         <Stack gap="none">
-          <Text
-            variant="small"
-            muted
-          >{`${t.perKg} · ${t.since(formatDay(list.version.effectiveFrom, language))}`}</Text>
-          <Table columns={columns} items={parts} keyOf={({ id }) => id} minWidth={columns.length * 70} />
+          <Text strong>{t.perKg}</Text>
+          <Text variant="small" muted>
+            {t.since(formatDay(list.version.effectiveFrom, language))}
+          </Text>
+          {bought.length === 0 ? (
+            <Empty title={t.notBought} />
+          ) : (
+            <Table columns={columns} items={bought} keyOf={({ id }) => id} minWidth={columns.length * 70} />
+          )}
         </Stack>
       ) : (
         <Notice text={t.none} />
