@@ -1,5 +1,5 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import { createContext, type ReactNode, useContext } from "react";
+import { createContext, type ReactNode, useContext, useEffect, useRef } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import type { Read } from "../api/reads";
 import { commonText } from "../i18n/common-text";
@@ -24,14 +24,28 @@ export interface ScreenProps {
   wide?: boolean;
   /** False when the content scrolls by itself, as a `PagedList` does. */
   scroll?: boolean;
+  /** Sums up what the top of the screen says. When it changes, the top is brought back into view. */
+  news?: string;
   children?: ReactNode;
 }
 
-export function Screen({ title, actions, footer, wide, scroll = true, children }: ScreenProps) {
+function useTopOnNews(news: string | undefined) {
+  const scroller = useRef<ScrollView>(null);
+  const told = useRef(news);
+  useEffect(() => {
+    if (news === undefined || news === told.current) return;
+    told.current = news;
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [news]);
+  return scroller;
+}
+
+export function Screen({ title, actions, footer, wide, scroll = true, news, children }: ScreenProps) {
   const styles = useStyles();
   const t = useText(commonText);
   const frame = useContext(ScreenFrame);
   const desktop = useWide();
+  const scroller = useTopOnNews(news);
   const column = [styles.column, { maxWidth: wide ? 1400 : 760, paddingHorizontal: desktop ? space.xl : space.lg }];
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -50,6 +64,7 @@ export function Screen({ title, actions, footer, wide, scroll = true, children }
       </Row>
       {scroll ? (
         <ScrollView
+          ref={scroller}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
           style={styles.scroller}

@@ -4,26 +4,29 @@ import { formatCode } from "@game-meat/domain/codes";
 import { formatKg } from "@game-meat/domain/units";
 import type { Language } from "@game-meat/domain/wording";
 import { useLanguage, useText } from "../../i18n/language";
-import { Stack } from "../../ui/layout";
+import { Row, Stack } from "../../ui/layout";
 import { Text } from "../../ui/text";
 import { RADIUS, space, useColors } from "../../ui/theme";
+import { TagNumber } from "./tag-number";
 import { captureText } from "./text";
 
 export const animalName = (capture: Pick<CaptureSummary, "species" | "speciesOther" | "hunter">, language: Language) =>
   `${speciesName(capture, language)} · ${capture.hunter.displayName}`;
 
-/** Says which animal a stage's form is for. */
+/** Says which animal a screen of the processor's is about. */
 export function AnimalHeading({ capture }: { capture: CaptureSummary }) {
   const t = useText(captureText);
-  const weight =
-    capture.reception &&
-    `${t.tag(capture.reception.tagNumber)} · ${t.carcassGrams} ${formatKg(capture.reception.carcassGrams)}`;
+  const { code, reception } = capture;
+  const weight = reception && `${t.carcassGrams} ${formatKg(reception.carcassGrams)}`;
   return (
-    <Stack gap="none" style={{ backgroundColor: useColors().stoneTint, borderRadius: RADIUS, padding: space.md }}>
-      <Text variant="heading">{animalName(capture, useLanguage())}</Text>
-      <Text variant="small" muted>
-        {[formatCode(capture.code), weight].filter(Boolean).join(" · ")}
-      </Text>
-    </Stack>
+    <Row style={{ backgroundColor: useColors().stoneTint, borderRadius: RADIUS, padding: space.md }}>
+      {reception && <TagNumber number={reception.tagNumber} />}
+      <Stack grow gap="none">
+        <Text variant="heading">{animalName(capture, useLanguage())}</Text>
+        <Text variant="small" muted>
+          {[formatCode(code), weight].filter(Boolean).join(" · ")}
+        </Text>
+      </Stack>
+    </Row>
   );
 }

@@ -9,7 +9,7 @@ import { goTo } from "../../navigation/use-navigate";
 import { ListRow } from "../../ui/rows";
 import { StatusBadge } from "../../ui/status-badge";
 import { Text } from "../../ui/text";
-import { captureText } from "./text";
+import { TagNumber } from "./tag-number";
 
 interface CaptureRowProps {
   capture: CaptureSummary;
@@ -19,21 +19,17 @@ interface CaptureRowProps {
   selected?: boolean;
 }
 
-/** A hunter knows an animal by its place, and staff by its hunter. */
+/** A hunter knows an animal by its place, and staff by its tag and hunter. */
 export function CaptureRow({ capture, onPress = () => goTo("Capture", { id: capture.id }), ...row }: CaptureRowProps) {
   const language = useLanguage();
   const isHunter = useUser().role === "hunter";
   const known = isHunter ? capture.placeName : capture.hunter.displayName;
   return (
     <ListRow
+      leading={!isHunter && capture.reception && <TagNumber number={capture.reception.tagNumber} />}
       {...row}
       title={[speciesName(capture, language), known].filter(Boolean).join(" · ")}
-      subtitle={[
-        formatInstant(capture.capturedAt, language),
-        !isHunter && capture.reception && captureText[language].tag(capture.reception.tagNumber),
-      ]
-        .filter(Boolean)
-        .join(" · ")}
+      subtitle={formatInstant(capture.capturedAt, language)}
       onPress={onPress}
       trailing={
         <>

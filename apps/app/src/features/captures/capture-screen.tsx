@@ -1,4 +1,5 @@
 import { speciesName } from "@game-meat/domain/animals";
+import { useIsFocused } from "@react-navigation/native";
 import { useUser } from "../../api/session";
 import { useLanguage } from "../../i18n/language";
 import type { Params } from "../../navigation/screens";
@@ -12,6 +13,7 @@ import { StageActions } from "../receptions/stage-actions";
 import { HygieneFacts } from "../safety/hygiene-facts";
 import { Restrictions } from "../safety/restrictions";
 import { SafetyActions } from "../safety/safety-actions";
+import { AnimalHeading } from "./animal-heading";
 import { CaptureFacts } from "./capture-facts";
 import { CaptureQr } from "./capture-qr";
 import { HunterActions } from "./hunter-actions";
@@ -22,6 +24,7 @@ import { useCapture, useUndelivered } from "./use-capture";
 export default function CaptureScreen({ id }: Params<"Capture">) {
   const language = useLanguage();
   const isHunter = useUser().role === "hunter";
+  const inView = useIsFocused();
   const read = useCapture(id);
   const listed = useUndelivered(isHunter && read.error?.passing === true).data?.find((each) => each.id === id);
   const capture = read.data;
@@ -40,8 +43,11 @@ export default function CaptureScreen({ id }: Params<"Capture">) {
     <Screen
       title={speciesName(capture, language)}
       actions={<StatusBadge status={capture.status} condition={capture.condition} />}
+      // A covered screen cannot scroll, so its news waits.
+      news={inView ? [capture.status, capture.condition, capture.purchase?.totalYen].join() : undefined}
       footer={isHunter ? null : <NextStepBar capture={capture} />}
     >
+      {!isHunter && <AnimalHeading capture={capture} />}
       <Restrictions capture={capture} />
       {!isHunter && <DuplicateNotice id={id} />}
       {codeFirst && <CaptureQr code={capture.code} size={240} />}

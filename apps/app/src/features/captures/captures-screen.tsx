@@ -30,12 +30,14 @@ import { captureText } from "./text";
 
 const text = defineText({
   en: {
+    tagColumn: "Tag",
     select: "Select",
     show: (count: number) => `Show ${counted(count, "QR code")}`,
     noMatch: "No captures match",
     widen: "Try fewer filters.",
   },
   ja: {
+    tagColumn: "タグ",
     select: "まとめて選ぶ",
     show: (count) => `${count}頭のQRコードを表示`,
     noMatch: "該当する記録はありません",
@@ -52,7 +54,13 @@ export default function CapturesScreen({ open, ...filters }: Params<"Captures">)
   const [chosen, setChosen] = useState<string[]>();
   const pages = usePages(capturesApi.list, { query: filters as QueryOf<typeof capturesApi.list> });
 
+  const tagColumn: Column<CaptureSummary> = {
+    title: t.tagColumn,
+    flex: 0.5,
+    cell: ({ reception }) => reception?.tagNumber,
+  };
   const columns: Column<CaptureSummary>[] = [
+    ...(isHunter ? [] : [tagColumn]),
     { title: t.capturedAt, flex: 1.7, cell: ({ capturedAt }) => formatInstant(capturedAt, language) },
     { title: t.species, cell: (capture) => speciesName(capture, language) },
     {

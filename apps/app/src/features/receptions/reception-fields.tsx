@@ -96,8 +96,8 @@ export function ReceptionFields({
         figure
         optional
       />
-      <DateField form={form} name="receivedAt" label={t.receivedAt} withTime />
       <TextField form={form} name="tempNote" label={t.tempNote} optional />
+      <DateField form={form} name="receivedAt" label={t.receivedAt} withTime />
       <HandOverCheck hygiene={capture.hygiene} until={form.values.receivedAt} />
       <CaptureFacts capture={capture} withMap={false} />
       {!capture.reception && <RefuseButton capture={capture} />}

@@ -14,7 +14,14 @@ import { safetyText } from "./text";
 
 const ROUTES = { refusal: safetyApi.refuse, hold: safetyApi.hold, condemnation: safetyApi.condemn };
 
-export function RestrictForm({ capture, kind, onClose }: { capture: Capture; kind: RestrictionKind; onClose(): void }) {
+interface RestrictFormProps {
+  capture: Capture;
+  kind: RestrictionKind;
+  onClose(): void;
+  onSaved?(): void;
+}
+
+export function RestrictForm({ capture, kind, onClose, onSaved }: RestrictFormProps) {
   const t = useText(safetyText);
   const language = useLanguage();
   const form = useRecordForm({
@@ -48,7 +55,10 @@ export function RestrictForm({ capture, kind, onClose }: { capture: Capture; kin
           : []),
       ],
     },
-    onSaved: onClose,
+    onSaved() {
+      onClose();
+      onSaved?.();
+    },
   });
   return (
     <FormDialog form={form} title={t[kind]} onClose={onClose}>

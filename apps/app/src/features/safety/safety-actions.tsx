@@ -10,7 +10,7 @@ import Tag from "lucide-react-native/icons/tag";
 import { useState } from "react";
 import { fetchFile } from "../../api/files";
 import { useLanguage, useText } from "../../i18n/language";
-import { goTo } from "../../navigation/use-navigate";
+import { goTo, useNavigate } from "../../navigation/use-navigate";
 import { Button } from "../../ui/button";
 import { Section } from "../../ui/layout";
 import { ListRow } from "../../ui/rows";
@@ -18,15 +18,24 @@ import { RestrictForm } from "./restrict-form";
 import { describeRestriction } from "./restrictions";
 import { safetyText } from "./text";
 
+/** For the reception form, which a refused animal has no more use for. */
 export function RefuseButton({ capture }: { capture: Capture }) {
   const t = useText(safetyText);
+  const { returnTo } = useNavigate();
   const [open, setOpen] = useState(false);
   return (
     <>
       {!capture.condition && (
         <Button kind="outlined" destructive icon={Ban} label={t.refusal} onPress={() => setOpen(true)} />
       )}
-      {open && <RestrictForm capture={capture} kind="refusal" onClose={() => setOpen(false)} />}
+      {open && (
+        <RestrictForm
+          capture={capture}
+          kind="refusal"
+          onClose={() => setOpen(false)}
+          onSaved={() => returnTo("Capture", { id: capture.id })}
+        />
+      )}
     </>
   );
 }
