@@ -6,10 +6,16 @@ import { Text } from "./text";
 import { space, TARGET, useColors } from "./theme";
 import { Touchable } from "./touchable";
 
+interface DisclosureProps {
+  title: string;
+  startsOpen?: boolean;
+  children: ReactNode;
+}
+
 /** Keeps what is seldom needed out of the way until it is asked for. */
-export function Disclosure({ title, children }: { title: string; children: ReactNode }) {
+export function Disclosure({ title, startsOpen = false, children }: DisclosureProps) {
   const { forest, rule } = useColors();
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useState(startsOpen);
   const Chevron = open ? ChevronUp : ChevronDown;
   return (
     <Stack gap="lg">

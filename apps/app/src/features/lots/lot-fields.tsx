@@ -17,7 +17,7 @@ import { Row, Stack } from "../../ui/layout";
 import { useCapture } from "../captures/use-capture";
 import { PartWeightRow } from "../purchases/part-weight-row";
 import { AnimalPicker } from "./animal-picker";
-import { drawnBy, type LotsValues, sourceOf } from "./lot-values";
+import { drawnBy, type LotsValues, newSourceOf } from "./lot-values";
 import { lotText } from "./text";
 
 const text = defineText({
@@ -31,7 +31,7 @@ const text = defineText({
     add: "個体を追加",
     remove: (name) => `${name} を外す`,
     gramsHint: "空欄の場合は、使用した重量の合計になります。",
-    forLabel: "加工方法・期限・保存方法（ラベルに必要）",
+    forLabel: "ラベルの項目（加工方法・期限など）",
   },
 });
 
@@ -67,7 +67,7 @@ export function LotFields({ form, at }: { form: RecordForm<LotsValues>; at: numb
   const lot = form.values.lots[at];
 
   function add(capture: CaptureSummary) {
-    if (!taken.includes(capture.id)) append(sourceOf(capture, language));
+    if (!taken.includes(capture.id)) append(newSourceOf(capture, language, form.values.lots));
     setPicking(false);
   }
 
@@ -94,7 +94,7 @@ export function LotFields({ form, at }: { form: RecordForm<LotsValues>; at: numb
       />
       <DateField form={form} name={`lots.${at}.producedOn`} label={t.producedOn} />
       <ChoiceField form={form} name={`lots.${at}.use`} label={t.use} choices={choicesOf(MEAT_USE_NAMES, language)} />
-      <Disclosure title={t.forLabel}>
+      <Disclosure title={t.forLabel} startsOpen={form.values.revision !== undefined}>
         <ChoiceField
           form={form}
           name={`lots.${at}.process`}

@@ -35,6 +35,13 @@ export const sourceOf = (capture: CaptureSummary, language: Language, grams = ""
   grams,
 });
 
+/** Starts with all that the animal has left, less what the form's other lots already take from it. */
+export function newSourceOf(capture: CaptureSummary, language: Language, lots: LotValues[] = []) {
+  const draws = lots.flatMap(({ sources }) => sources.filter(({ captureId }) => captureId === capture.id));
+  const left = (capture.butchering?.leftGrams ?? 0) - drawnBy({ sources: draws });
+  return sourceOf(capture, language, left > 0 ? kgText(left) : "");
+}
+
 export const blankLot = (): LotValues => ({
   productName: "",
   producedOn: japanDay(Date.now()),
@@ -59,7 +66,8 @@ export const valuesOfLot = (lot: Lot, language: Language): LotValues => ({
   sources: lot.sources.map(({ capture, grams }) => sourceOf(capture, language, kgText(grams))),
 });
 
-export const drawnBy = ({ sources }: LotValues) => sum(sources.map(({ grams }) => gramsSoFar(grams) ?? 0));
+export const drawnBy = ({ sources }: Pick<LotValues, "sources">) =>
+  sum(sources.map(({ grams }) => gramsSoFar(grams) ?? 0));
 
 export function lotBody(lot: LotValues, at: number, take: Take) {
   if (lot.sources.length === 0)

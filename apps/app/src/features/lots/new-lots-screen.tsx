@@ -15,7 +15,7 @@ import { Section } from "../../ui/layout";
 import { LoadedScreen } from "../../ui/screen";
 import { useCapture } from "../captures/use-capture";
 import { LotFields } from "./lot-fields";
-import { blankLot, type LotsValues, lotBody, lotRows, sourceOf } from "./lot-values";
+import { blankLot, type LotsValues, type LotValues, lotBody, lotRows, newSourceOf } from "./lot-values";
 
 const text = defineText({
   en: { numbered: (number: number) => `Lot ${number}`, another: "Add another lot", remove: "Remove" },
@@ -26,10 +26,10 @@ function NewLotsForm({ first }: { first?: Capture }) {
   const t = { ...useText(commonText), ...useText(text) };
   const language = useLanguage();
   const { replace } = useNavigate();
-  const start = () => ({
+  const start = (others?: LotValues[]) => ({
     ...blankLot(),
     use: first?.purchase?.use ?? "food",
-    sources: first ? [sourceOf(first, language)] : [],
+    sources: first ? [newSourceOf(first, language, others)] : [],
   });
 
   const form = useRecordForm({
@@ -76,7 +76,7 @@ function NewLotsForm({ first }: { first?: Capture }) {
           <LotFields form={form} at={at} />
         </Section>
       ))}
-      <Button kind="quiet" icon={Plus} label={t.another} onPress={() => append(start())} />
+      <Button kind="quiet" icon={Plus} label={t.another} onPress={() => append(start(form.values.lots))} />
     </FormScreen>
   );
 }

@@ -11,6 +11,7 @@ import { defineText, useLanguage, useText } from "../../i18n/language";
 import type { Params } from "../../navigation/screens";
 import { Button } from "../../ui/button";
 import { Row, Section } from "../../ui/layout";
+import { Notice } from "../../ui/notice";
 import { ListRow } from "../../ui/rows";
 import { LoadedScreen, Screen } from "../../ui/screen";
 import { Text } from "../../ui/text";
@@ -26,6 +27,7 @@ const text = defineText({
     print: "Print the list",
     hold: "Hold them all",
     held: "They are on hold",
+    stopped: "None of this meat can be shipped now. Contact the buyers below.",
     onHand: (kg: string) => `${kg} on hand`,
     reason: "Recall",
     effect: (animals: number) =>
@@ -39,6 +41,7 @@ const text = defineText({
     print: "一覧を印刷",
     hold: "すべて保留にする",
     held: "保留にしました",
+    stopped: "対象の肉はすべて出荷できない状態です。下の出荷先に連絡してください。",
     onHand: (kg) => `在庫 ${kg}`,
     reason: "回収",
     effect: (animals) =>
@@ -83,6 +86,7 @@ function RecallList({ id, recall: { origins, lots, sameDay } }: { id: string; re
   const none = <ListRow title={t.none} />;
   return (
     <Screen footer={footer}>
+      {[...origins, ...sameDay].every(({ condition }) => condition) && <Notice text={t.stopped} />}
       <Section title={t.buyers} aside={<Text strong>{formatKg(sum(shipments.map(({ grams }) => grams)))}</Text>}>
         {shipments.length === 0 && none}
         {shipments.map(({ id: key, buyerName, buyerContact, shippedOn, grams, lot }) => (
