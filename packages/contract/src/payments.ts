@@ -58,6 +58,8 @@ const balance = object({
 });
 export type Balance = Infer<typeof balance>;
 
+const hunterDue = object({ ...person, dueYen: totalYen });
+
 const accountFields = object({
   bankCode: parsedBy(parseDigits(4, 4)),
   bankName: text(30),
@@ -111,6 +113,14 @@ export const paymentsApi = {
     roles: EVERYONE,
     summary: "What a hunter is owed, and for which deliveries",
     reply: balance,
+  }),
+  balances: route({
+    method: "GET",
+    path: "/balances",
+    roles: STAFF,
+    summary: "What each hunter is owed, by reading. Below 0 is paid ahead",
+    query: { "search?": text(100), ...pageQuery },
+    reply: pageOf(hunterDue),
   }),
   account: route({
     method: "GET",

@@ -12,11 +12,13 @@ import { useNavigate } from "../../navigation/use-navigate";
 import { choicesOf } from "../../ui/chips";
 import { LoadedScreen } from "../../ui/screen";
 import { Text } from "../../ui/text";
+import { usePerson } from "../users/person-select";
 
 const text = defineText({
   en: {
     lead: "Copy these from the passbook, with names in kana. Only administrators and the hunter can see them.",
     payer: "Account to pay from",
+    of: (name: string) => `Bank account: ${name}`,
     bankCode: "Bank code",
     bankName: "Bank name",
     branchCode: "Branch code",
@@ -30,6 +32,7 @@ const text = defineText({
   ja: {
     lead: "通帳のとおりに、名称はカナで入力してください。管理者と捕獲者本人だけが見られます。",
     payer: "振込元の口座",
+    of: (name) => `${name}さんの振込口座`,
     bankCode: "金融機関コード",
     bankName: "金融機関名（カナ）",
     branchCode: "支店コード",
@@ -58,7 +61,9 @@ function BankAccountForm({ id, account }: { id: string; account: StoredAccount }
   const t = { ...useText(commonText), ...useText(text) };
   const language = useLanguage();
   const { back } = useNavigate();
-  const isPayer = id === useUser().orgId;
+  const user = useUser();
+  const isPayer = id === user.orgId;
+  const name = usePerson(isPayer || id === user.id ? undefined : id).data?.displayName;
   const form = useRecordForm({
     route: paymentsApi.saveAccount,
     draft: `bank account ${id}`,
@@ -78,7 +83,7 @@ function BankAccountForm({ id, account }: { id: string; account: StoredAccount }
     onSaved: back,
   });
   return (
-    <FormScreen form={form} title={isPayer ? t.payer : undefined}>
+    <FormScreen form={form} title={isPayer ? t.payer : name && t.of(name)}>
       <Text muted>{t.lead}</Text>
       <TextField form={form} name="bankCode" label={t.bankCode} inputMode="numeric" />
       <TextField form={form} name="bankName" label={t.bankName} optional />

@@ -5,7 +5,7 @@ import { screen } from "../../navigation/declare";
 export const paymentScreens = {
   Balance: screen({
     path: "payments",
-    query: ["hunterId"],
+    query: ["hunterId", "open"],
     roles: paymentsApi.balance.roles,
     title: { en: "Payments", ja: "支払い" },
     load: () => import("./balance-screen"),

@@ -5,6 +5,9 @@ import { choicesOf } from "../../ui/chips";
 
 export const paymentText = defineText({
   en: {
+    due: "Due",
+    ahead: "Paid ahead",
+    settled: "Settled",
     yen: "Amount",
     method: "Method",
     paidOn: "Paid on",
@@ -13,6 +16,9 @@ export const paymentText = defineText({
     bankAccount: "Bank account",
   },
   ja: {
+    due: "未払額",
+    ahead: "前払い",
+    settled: "精算済み",
     yen: "金額",
     method: "支払方法",
     paidOn: "支払日",

@@ -2,7 +2,7 @@ import type { Day } from "@game-meat/domain/calendar";
 import { allocate, type Charge, type Paid, type PaymentMethod } from "@game-meat/domain/payments";
 import { sum } from "@game-meat/domain/units";
 import { jsonRow, jsonRows, load } from "../../db/json";
-import { sql, type Transaction } from "../../db/sql";
+import { type Fragment, sql, type Transaction } from "../../db/sql";
 
 /** All that a hunter has been owed and paid, oldest first. */
 export interface Ledger {
@@ -12,7 +12,7 @@ export interface Ledger {
   awaitingTransferYen: number;
 }
 
-const roundings = (hunterId: string) =>
+const roundings = (hunterId: string | Fragment) =>
   sql`document_items i where i.hunter_id = ${hunterId} and i.live and i.rounding_yen <> 0`;
 
 export const ledgerJson = (hunterId: string) =>
@@ -28,6 +28,12 @@ export const ledgerJson = (hunterId: string) =>
       (select coalesce(sum(i.rounding_yen), 0) from ${roundings(hunterId)}) as "roundingYen",
       awaiting_transfer_yen(u.id) as "awaitingTransferYen"
     from users u where u.hunter_id = ${hunterId}`);
+
+/** The `dueYen` of `balanceOf`, as sums alone, for a list of hunters. */
+export const dueYen = (hunterId: Fragment) => sql`
+  (select coalesce(sum(total_yen), 0) from purchases where hunter_id = ${hunterId})
+  + (select coalesce(sum(i.rounding_yen), 0) from ${roundings(hunterId)})
+  - (select coalesce(sum(yen), 0) from payments where hunter_id = ${hunterId})`;
 
 export const loadLedger = (tx: Transaction, hunterId: string) => load<Ledger>(tx, ledgerJson(hunterId));
 

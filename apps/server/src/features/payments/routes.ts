@@ -4,9 +4,9 @@ import { requireRevision } from "../../db/revisions";
 import { allOf, columns, sql, type Transaction } from "../../db/sql";
 import { implement } from "../../http/handlers";
 import { requireConfirmation } from "../captures/deletion";
-import { personJson } from "../users/queries";
+import { byReading, personJson, personMatches } from "../users/queries";
 import { storedAccountJson } from "./bank-accounts";
-import { balanceOf, type Ledger, ledgerJson, lockMoney } from "./ledger";
+import { balanceOf, dueYen, type Ledger, ledgerJson, lockMoney } from "./ledger";
 import { checkPayment, recordPayment } from "./store";
 
 const paymentColumns = () => sql`
@@ -57,6 +57,17 @@ export const paymentRoutes = implement(paymentsApi, {
     }),
 
   balance: async ({ params, db }) => balanceOf(await db.load<Ledger>(ledgerJson(params.id))),
+
+  balances: ({ query, db }) =>
+    db.read(
+      jsonPage(query, {
+        select: sql`u.id, u.display_name as "displayName", ${dueYen(sql`u.id`)} as "dueYen"`,
+        from: sql`users u`,
+        where: allOf(sql`u.role = 'hunter'`, query.search && personMatches(query.search)),
+        orderBy: [byReading(), sql`u.id`],
+        ascending: true,
+      }),
+    ),
 
   account: ({ params, db }) => db.read(storedAccountJson(params.id)),
 

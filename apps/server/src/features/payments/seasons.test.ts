@@ -110,6 +110,9 @@ test("over random seasons, screens, documents, balances and exports agree to the
       ledger: total(await exported("purchases"), "Total"),
       balance: balance.dueYen + total(await exported("payments"), "Amount"),
     }).toEqual({ history: invoiced, analysis: invoiced, ledger: invoiced, balance: invoiced });
+    expect((await p.staff.call(paymentsApi.balances, { query: { search: "カクウ" } })).items).toEqual([
+      { id: p.hunter.id, displayName: p.hunter.displayName, dueYen: invoiced - paid },
+    ]);
     expect([total(balance.unpaid, "dueYen"), total(december.rows, "dueYen")]).toEqual(
       Array(2).fill(Math.max(invoiced - paid, 0)),
     );
