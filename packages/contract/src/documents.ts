@@ -107,6 +107,8 @@ export const documentsApi = {
       "maxYen?": queryInteger(0, MAX_YEN),
       "search?": text(100),
       "deleted?": queryFlag,
+      /** Only those in force that a later correction has outdated. */
+      "outdated?": queryFlag,
       ...pageQuery,
     },
     reply: pageOf(documentSummary),

@@ -7,6 +7,7 @@ import { Screen } from "../../ui/screen";
 import { Pending } from "../../ui/states";
 import { StatusBadge } from "../../ui/status-badge";
 import { ButcheringFacts } from "../butchering/butchering-facts";
+import { OutdatedNotice } from "../documents/outdated-notice";
 import { DuplicateNotice } from "../receptions/duplicate-notice";
 import { NextStepBar } from "../receptions/next-step";
 import { StageActions } from "../receptions/stage-actions";
@@ -50,6 +51,7 @@ export default function CaptureScreen({ id }: Params<"Capture">) {
       {!isHunter && <AnimalHeading capture={capture} />}
       <Restrictions capture={capture} />
       {!isHunter && <DuplicateNotice id={id} />}
+      {!isHunter && capture.purchase && <OutdatedNotice captureId={id} />}
       {codeFirst && <CaptureQr code={capture.code} size={240} />}
       {capture.purchase && <PriceBreakdown purchase={capture.purchase} />}
       <Timeline capture={capture} />

@@ -14,8 +14,16 @@ import { ListRow } from "../../ui/rows";
 import { Text } from "../../ui/text";
 import { documentText } from "./text";
 
-export const daysOf = ({ firstDay, lastDay }: DocumentSummary, language: Language) =>
-  [...new Set([firstDay, lastDay])].map((day) => formatDay(day, language)).join(" – ");
+/** The year is said once if it can be: first in Japanese, last in English. */
+export function daysOf({ firstDay, lastDay }: DocumentSummary, language: Language) {
+  const [first, last] = [formatDay(firstDay, language), formatDay(lastDay, language)];
+  const year = firstDay.slice(0, 4);
+  if (first === last) return first;
+  if (!lastDay.startsWith(year)) return `${first} – ${last}`;
+  return language === "ja"
+    ? `${first}〜${last.replace(`${year}年`, "")}`
+    : `${first.replace(` ${year}`, "")} – ${last}`;
+}
 
 export const taxRows = (taxes: RateTotal[], language: Language) =>
   taxes.flatMap(({ ratePercent, subtotalYen, taxYen }) => [
@@ -48,7 +56,7 @@ export function DocumentRow({
   return (
     <ListRow
       title={useUser().role === "hunter" ? name : `${name} · ${document.hunter.displayName}`}
-      subtitle={`${daysOf(document, language)} · ${document.number}`}
+      subtitle={`${daysOf(document, language)}\n${document.number}`}
       selected={selected}
       onPress={onPress}
       trailing={

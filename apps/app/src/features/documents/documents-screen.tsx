@@ -22,9 +22,12 @@ import { SplitView } from "../../ui/split-view";
 import { Empty } from "../../ui/states";
 import { TextBox } from "../../ui/text-box";
 import { space, useWide } from "../../ui/theme";
+import { AnimalHeading } from "../captures/animal-heading";
+import { useCapture } from "../captures/use-capture";
 import { PersonSelect } from "../users/person-select";
 import { DocumentRow } from "./document-row";
 import DocumentScreen from "./document-screen";
+import { OutdatedNotice } from "./outdated-notice";
 import { documentText } from "./text";
 
 const text = defineText({
@@ -57,6 +60,7 @@ export default function DocumentsScreen({ open, type, deleted, ...filters }: Par
   const { go, setParams } = useNavigate();
   const [mayIssue, mayDelete] = [useMay(documentsApi.issue), useMay(documentsApi.delete)];
   const { hunterId, captureId, from, to } = filters;
+  const animal = useCapture(captureId).data;
 
   const [amounts, setAmounts] = useState(NO_AMOUNTS);
   const amount = (bound: keyof typeof amounts) =>
@@ -128,6 +132,8 @@ export default function DocumentsScreen({ open, type, deleted, ...filters }: Par
         mayIssue && <Button icon={Plus} label={t.issue} onPress={() => go("NewDocument", { captureId, hunterId })} />
       }
     >
+      {animal && <AnimalHeading capture={animal} />}
+      {mayIssue && <OutdatedNotice hunterId={hunterId} captureId={captureId} />}
       <PagedList
         pages={pages}
         header={header}

@@ -41,6 +41,7 @@ const text = defineText({
     done: "Issued",
     final: "An issued document cannot be edited, only superseded.",
     pay: (yen: string) => `Also record paying the ${yen} that is due`,
+    onlyPaid: "A receipt states only money that has been paid.",
     paying: "Payment recorded with it",
     count: (deliveries: number) => counted(deliveries, "delivery", "deliveries"),
     ungraded: (count: number) =>
@@ -57,6 +58,7 @@ const text = defineText({
     done: "発行しました",
     final: "発行した書類は編集できません。訂正は差し替えで行います。",
     pay: (yen) => `未払いの ${yen} の支払いも記録する`,
+    onlyPaid: "領収書に載るのは、支払済みの金額だけです。",
     paying: "同時に記録する支払い",
     count: (deliveries) => `${deliveries}頭`,
     ungraded: (count) => `この期間に格付け前の個体が${count}頭あります。書類には載りません。`,
@@ -175,7 +177,7 @@ export default function NewDocumentScreen({ captureId, hunterId = "" }: Params<"
         </>
       )}
       {values.type === "receipt" && preview && preview.dueYen > 0 && (
-        <CheckField form={form} name="pay" label={t.pay(formatYen(preview.dueYen))} />
+        <CheckField form={form} name="pay" label={t.pay(formatYen(preview.dueYen))} hint={t.onlyPaid} />
       )}
       {requestOf(values).pay && (
         <>

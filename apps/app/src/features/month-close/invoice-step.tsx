@@ -19,6 +19,7 @@ import { ProgressBar } from "../../ui/progress-bar";
 import { Step } from "../../ui/step";
 import { Text } from "../../ui/text";
 import { space } from "../../ui/theme";
+import { OutdatedNotice } from "../documents/outdated-notice";
 
 const text = defineText({
   en: {
@@ -28,8 +29,7 @@ const text = defineText({
     ungraded: (count: number) => `${counted(count, "animal is", "animals are")} not graded yet, and will be left out.`,
     progress: (done: number, total: number) => `${done} of ${total} issued`,
     stopped: "Nothing is issued twice, so press again to go on.",
-    outdated: "Some invoices are outdated by later corrections.",
-    show: "Show them",
+    show: "Show",
     printTitle: "Print",
     paper: (hunters: number) => `For hunters without the app (${hunters})`,
     all: "For everybody",
@@ -38,10 +38,9 @@ const text = defineText({
     title: "仕入明細書を発行",
     issue: (hunters) => `${hunters}人分をまとめて発行`,
     allIssued: "格付け済みの搬入は、すべて発行済みです。",
-    ungraded: (count) => `格付け前の個体が${count}頭あります。今回の発行には含まれません。`,
+    ungraded: (count) => `格付け前の個体が${count}頭あります。仕入明細書には載りません。`,
     progress: (done, total) => `${total}人中 ${done}人分を発行しました`,
     stopped: "二重には発行されません。もう一度押すと続きから発行します。",
-    outdated: "発行後の訂正により、再発行が必要な明細書があります。",
     show: "表示する",
     printTitle: "印刷",
     paper: (hunters) => `アプリを使っていない方の分（${hunters}人）`,
@@ -84,10 +83,16 @@ export function InvoiceSteps({ month, rows }: { month: Month; rows: MonthRow[] }
         <Stack gap="sm" style={{ paddingTop: space.sm }}>
           {problem ? <Notice tone="danger" text={problem} /> : null}
           {rows.some(({ outdatedInvoices }) => outdatedInvoices > 0) && (
+            <OutdatedNotice type="invoice" from={from} to={to} />
+          )}
+          {ungraded > 0 && (
             <Notice
               tone="warning"
-              text={t.outdated}
-              action={{ label: t.show, onPress: () => goTo("Documents", { type: "invoice", from, to }) }}
+              text={t.ungraded(ungraded)}
+              action={{
+                label: t.show,
+                onPress: () => goTo("Captures", { status: "received", receivedFrom: from, receivedTo: to }),
+              }}
             />
           )}
           {progress && <ProgressBar label={t.title} {...progress} />}

@@ -31,6 +31,7 @@ export const documentPageJson = ({
   maxYen,
   search,
   deleted = false,
+  outdated,
   ...page
 }: QueryOf<typeof documentsApi.list>) =>
   jsonPage(page, {
@@ -39,6 +40,7 @@ export const documentPageJson = ({
     as: "d",
     where: allOf(
       deleted ? sql`d.state = 'deleted'` : sql`d.state <> 'deleted'`,
+      outdated && sql`d.outdated and d.state = 'live'`,
       type && sql`d.type = ${type}`,
       hunterId && sql`d.hunter_id = ${hunterId}`,
       captureId && sql`d.id in (select document_id from document_items where capture_id = ${captureId})`,
