@@ -3,7 +3,7 @@ import { CODE_PATTERN, formatCode } from "../codes";
 import { answerInWords, type Hygiene, QUESTIONS } from "../hygiene";
 import { formatKg, formatYen, temperatureText } from "../units";
 import type { Language } from "../wording";
-import { COLUMNS, TABLES } from "./vocabulary";
+import { COLUMNS, MAIN_COLUMNS, TABLES } from "./vocabulary";
 
 type Row = Record<string, unknown>;
 
@@ -15,6 +15,8 @@ export interface Change {
   after: Row | null;
   names: Record<string, string>;
 }
+
+const FEW_VALUES = 4;
 
 const WORDS = {
   en: { operator: "The operator", yes: "Yes", no: "No", insert: "added", update: "changed", delete: "deleted" },
@@ -44,6 +46,8 @@ function inWords(name: string, value: unknown, names: Change["names"], language:
       return WORDS[language][value ? "yes" : "no"];
     case "degrees":
       return `${temperatureText(Number(value))} °C`;
+    case "coordinate":
+      return Number(value).toFixed(5);
     case "list":
       return (value as string[]).join(", ");
     case "hygiene":
@@ -63,7 +67,7 @@ function inWords(name: string, value: unknown, names: Change["names"], language:
   }
 }
 
-/** A row of the change log as a sentence, with each value that changed as old and new. */
+/** A row of the change log as a sentence, with each value that changed as old and new. A long one has a `gist`. */
 export function describeChange({ table, action, user, before, after, names }: Change, language: Language) {
   const words = WORDS[language];
   const row = after ?? before ?? {};
@@ -85,21 +89,22 @@ export function describeChange({ table, action, user, before, after, names }: Ch
   const cells = [
     ...Object.entries(COLUMNS).map(([name, label]) => ({
       label,
+      main: MAIN_COLUMNS.includes(name),
       now: action === "update" || !namedBy.includes(name) ? say(name, row) : "",
       was: say(name, before),
       changed: JSON.stringify(before?.[name]) !== JSON.stringify(after?.[name]) && label.kind !== "hygiene",
     })),
     ...QUESTIONS.map((question) => {
       const [now, was] = [answer(row, question), answer(before, question)];
-      return { label: question[1], now, was, changed: now !== was };
+      return { label: question[1], main: false, now, was, changed: now !== was };
     }),
   ];
-  const values = cells
-    .filter(({ now, changed }) => (action === "update" ? changed : now))
-    .map(({ label, now, was }) => ({
-      label: label[language],
-      value: now || "—",
-      was: action === "update" ? was || "—" : undefined,
-    }));
-  return { sentence, values };
+  const told = cells.filter(({ now, changed }) => (action === "update" ? changed : now));
+  const values = told.map(({ label, now, was }) => ({
+    label: label[language],
+    value: now || "—",
+    was: action === "update" ? was || "—" : undefined,
+  }));
+  const short = action === "update" || told.length <= FEW_VALUES;
+  return { sentence, values, ...(!short && { gist: values.filter((_, at) => told[at]?.main) }) };
 }

@@ -28,6 +28,7 @@ export type Kind =
   | "count"
   | "adjustments"
   | "degrees"
+  | "coordinate"
   | "list"
   | "hygiene"
   | Record<string, Wording>;
@@ -67,6 +68,12 @@ export const TABLES: Record<string, TableWords> = {
   lots: table("the lot", "ロット", "number"),
   lot_sources: table("the lot's source", "ロットの原料", "lot_id", "capture_id"),
 };
+
+/** What tells most about a new or deleted record with many values. The rest wait until they are asked for. */
+export const MAIN_COLUMNS = [
+  ...["role", "hunter_id", "species", "captured_at", "place_name", "carcass_grams", "rank_id", "total_yen"],
+  ...["meat_grams", "product_name", "grams", "type", "reason", "yen", "line_yen", "holder"],
+];
 
 /** A column's name means the same in every table. */
 export const COLUMNS: Record<string, Wording & { kind: Kind }> = {
@@ -109,8 +116,8 @@ export const COLUMNS: Record<string, Wording & { kind: Kind }> = {
   species_other: column("Kind of animal", "動物の種類"),
   captured_at: column("Captured at", "捕獲日時", "instant"),
   place_name: column("Place name", "場所の名前"),
-  lat: column("Latitude", "緯度"),
-  lng: column("Longitude", "経度"),
+  lat: column("Latitude", "緯度", "coordinate"),
+  lng: column("Longitude", "経度", "coordinate"),
   method: column("Method", "方法", { ...METHOD_NAMES, ...PAYMENT_METHOD_NAMES }),
   sex: column("Sex", "性別", SEX_NAMES),
   age_class: column("Age class", "年齢区分", AGE_CLASS_NAMES),

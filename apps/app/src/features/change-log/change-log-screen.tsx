@@ -1,55 +1,27 @@
 import { changeLogApi, type LogEntry } from "@game-meat/contract/change-log";
-import { formatInstant } from "@game-meat/domain/calendar";
-import { describeChange } from "@game-meat/domain/change-log/describe";
-import ListFilter from "lucide-react-native/icons/list-filter";
 import X from "lucide-react-native/icons/x";
 import { usePages } from "../../api/reads";
-import { defineText, useLanguage, useText } from "../../i18n/language";
+import { defineText, useText } from "../../i18n/language";
 import type { Params } from "../../navigation/screens";
 import { useNavigate } from "../../navigation/use-navigate";
 import { Button } from "../../ui/button";
 import { Row } from "../../ui/layout";
 import { PagedList } from "../../ui/paged-list";
 import { PeriodFilter } from "../../ui/period-filter";
-import { ListRow } from "../../ui/rows";
 import { Screen } from "../../ui/screen";
 import { Empty } from "../../ui/states";
-import { Text } from "../../ui/text";
 import { space } from "../../ui/theme";
 import { PersonSelect } from "../users/person-select";
+import { LogRow } from "./log-row";
 
 const text = defineText({
-  en: { user: "User", oneRecord: "One record", only: "Only this record", none: "No changes match" },
+  en: { user: "User", oneRecord: "One record", none: "No changes match" },
   ja: {
     user: "操作した人",
     oneRecord: "1件の記録で絞り込み中",
-    only: "この記録だけ表示",
     none: "該当する変更はありません",
   },
 });
-
-function Entry({ entry, onNarrow }: { entry: LogEntry; onNarrow?(): void }) {
-  const t = useText(text);
-  const language = useLanguage();
-  const { sentence, values } = describeChange(entry, language);
-  const whole = values.map(({ label, value }) => `${label}: ${value}`).join(" · ");
-  return (
-    <ListRow
-      title={sentence}
-      subtitle={formatInstant(entry.at, language)}
-      trailing={onNarrow && <Button kind="quiet" iconOnly icon={ListFilter} label={t.only} onPress={onNarrow} />}
-    >
-      {entry.action === "update"
-        ? values.map(({ label, was, value }) => (
-            <Text key={label}>
-              {`${label}: ${was} → `}
-              <Text strong>{value}</Text>
-            </Text>
-          ))
-        : whole !== "" && <Text variant="small">{whole}</Text>}
-    </ListRow>
-  );
-}
 
 export default function ChangeLogScreen(query: Params<"ChangeLog">) {
   const t = useText(text);
@@ -61,7 +33,7 @@ export default function ChangeLogScreen(query: Params<"ChangeLog">) {
       <PagedList
         pages={usePages(changeLogApi.list, { query })}
         empty={<Empty title={t.none} />}
-        renderItem={(entry) => <Entry entry={entry} onNarrow={query.recordId ? undefined : () => narrowTo(entry)} />}
+        renderItem={(entry) => <LogRow entry={entry} onNarrow={query.recordId ? undefined : () => narrowTo(entry)} />}
         header={
           <Row wrap gap="sm" style={{ alignItems: "flex-end", paddingBottom: space.sm }}>
             <PeriodFilter from={query.from} to={query.to} onChange={setParams} />
