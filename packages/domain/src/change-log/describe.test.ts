@@ -22,7 +22,7 @@ test("a new capture is told by its gist, and its position to the metre", () => {
 
 test("a record of few values is told whole", () => {
   expect(describeAdding("unit_prices", { yen_per_kg: 3000 })).toEqual({
-    sentence: "The operator added the price",
+    sentence: "The system added the price",
     values: [{ label: "Price per kg", value: "¥3,000" }],
   });
 });

@@ -19,8 +19,8 @@ export interface Change {
 const FEW_VALUES = 4;
 
 const WORDS = {
-  en: { operator: "The operator", yes: "Yes", no: "No", insert: "added", update: "changed", delete: "deleted" },
-  ja: { operator: "運営者", yes: "はい", no: "いいえ", insert: "登録", update: "変更", delete: "削除" },
+  en: { system: "The system", yes: "Yes", no: "No", insert: "added", update: "changed", delete: "deleted" },
+  ja: { system: "システム", yes: "はい", no: "いいえ", insert: "登録", update: "変更", delete: "削除" },
 };
 
 function inWords(name: string, value: unknown, names: Change["names"], language: Language): string {
@@ -74,7 +74,7 @@ export function describeChange({ table, action, user, before, after, names }: Ch
   const { namedBy = [], ...noun } = TABLES[table] ?? { en: "a record", ja: "記録" };
   const say = (name: string, from: Row | null) => inWords(name, from?.[name], names, language);
 
-  const who = user?.displayName ?? words.operator;
+  const who = user?.displayName ?? words.system;
   const which = namedBy
     .map((name) => say(name, row))
     .filter(Boolean)

@@ -62,7 +62,8 @@ export const paymentRoutes = implement(paymentsApi, {
     db.read(
       jsonPage(query, {
         select: sql`u.id, u.display_name as "displayName", ${dueYen(sql`u.id`)} as "dueYen"`,
-        from: sql`users u`,
+        from: sql`users`,
+        as: "u",
         where: allOf(sql`u.role = 'hunter'`, query.search && personMatches(query.search)),
         orderBy: [byReading(), sql`u.id`],
         ascending: true,
