@@ -55,6 +55,8 @@ interface ListRowProps {
   /** Further lines under the subtitle. */
   children?: ReactNode;
   selected?: boolean;
+  /** Leaves out the chevron, where a phone needs its room for the words. */
+  tight?: boolean;
   onPress?(): void;
 }
 
@@ -66,6 +68,7 @@ export function ListRow({
   trailing,
   children,
   selected,
+  tight,
   onPress,
 }: ListRowProps) {
   const styles = useStyles();
@@ -94,7 +97,7 @@ export function ListRow({
           )}
         </View>
       </Row>
-      {onPress && <ChevronRight aria-hidden size={20} color={colors.muted} />}
+      {onPress && !tight && <ChevronRight aria-hidden size={20} color={colors.muted} />}
     </>
   );
   const style = [styles.row, selected && styles.selected];

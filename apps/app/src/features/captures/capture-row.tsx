@@ -26,7 +26,8 @@ export function CaptureRow({ capture, onPress = () => goTo("Capture", { id: capt
   const known = isHunter ? capture.placeName : capture.hunter.displayName;
   return (
     <ListRow
-      leading={!isHunter && capture.reception && <TagNumber number={capture.reception.tagNumber} />}
+      leading={!isHunter && <TagNumber number={capture.reception?.tagNumber} />}
+      tight={!isHunter}
       {...row}
       title={[speciesName(capture, language), known].filter(Boolean).join(" · ")}
       subtitle={formatInstant(capture.capturedAt, language)}
