@@ -16,7 +16,12 @@ test("18 kg from a 40 kg carcass yields 45.0%, and its lot traces back to the hu
   await save(staff, "Save and make a lot");
 
   await field(staff, "Product name").fill("鹿ロース");
-  await field(staff, "Tag 1 Deer · 架空 太郎").fill("5");
+  const source = field(staff, "Tag 1 Deer · 架空 太郎");
+  await expect(source).toHaveValue("18.0");
+  await source.fill("5");
+  await button(staff, "Add another lot").click();
+  await expect(source.last()).toHaveValue("13.0");
+  await button(staff, "Remove").last().click();
   await save(staff);
   await expect(staff).toHaveURL(/lots\/[0-9a-f-]{36}/);
   const [lot] = (await p.staff.call(lotsApi.list)).items;

@@ -1,5 +1,6 @@
 import { paymentsApi } from "@game-meat/contract/payments";
 import { ACCOUNT } from "../testing/processor";
+import { expectAccessible } from "./support/access";
 import { button, confirm, DESKTOP, downloadOf, expect, field, save, seen, test } from "./support/test";
 
 test("part is paid in cash and the rest by transfer, and the hunter's balance follows", async ({ p, open }) => {
@@ -9,8 +10,10 @@ test("part is paid in cash and the rest by transfer, and the hunter's balance fo
   await p.admin.call(paymentsApi.saveAccount, { params: { id: p.orgId }, body: payer });
   const hunter = await open(p.hunter, "/payments");
 
-  const staff = await open(p.staff, `/payments?hunterId=${p.hunter.id}`);
+  const staff = await open(p.staff, "/payments");
+  await button(staff, "架空 太郎 Due ¥14,580").click();
   await button(staff, "Record a payment").click();
+  await expectAccessible(staff, "a form in a dialog");
   await field(staff, "Amount").fill("４，０００円");
   await save(staff);
   await expect(seen(hunter, /^¥10,580$/)).toBeVisible();
@@ -19,8 +22,6 @@ test("part is paid in cash and the rest by transfer, and the hunter's balance fo
   await save(admin, "Make the transfer file");
   const file = await downloadOf(admin, () => button(admin, "Download the file").click());
   expect(file.toString("latin1")).toContain("0000010580");
-  // Only administrators hear of a transfer file live.
-  await hunter.reload();
   await expect(seen(hunter, "¥10,580 is being sent by transfer.")).toBeVisible();
   await button(admin, "Mark as paid").click();
   await confirm(admin);

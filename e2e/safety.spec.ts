@@ -4,6 +4,7 @@ import { organizationApi } from "@game-meat/contract/organization";
 import { safetyApi } from "@game-meat/contract/safety";
 import { prepareZXingModule, readBarcodes } from "zxing-wasm/reader";
 import { pictureOf, textOf } from "../testing/pdf";
+import { expectAccessible } from "./support/access";
 import { button, choose, DESKTOP, downloadOf, expect, field, save, seen, test } from "./support/test";
 
 test("a positive result leads to the buyers, and stops the lot", async ({ p, open }) => {
@@ -49,4 +50,33 @@ test("a shipment takes from the stock, and never more than is there", async ({ p
   await field(staff, "Weight shipped").fill("2");
   await save(staff);
   await expect(seen(staff, /^3\.0 kg$/)).toBeVisible();
+});
+
+test("a barcode reader opens the reception, and a refusal there ends the delivery", async ({ p, open }) => {
+  const [{ code }] = [await p.registered(), await p.registered({ species: "boar" })];
+  const [staff, hunter] = await Promise.all([open(p.staff, "/scan"), open(p.hunter)]);
+  await expect(field(staff, "Code")).not.toBeFocused();
+  await staff.keyboard.type(`${code}\n`);
+  await button(staff, "Refuse at the door").click();
+  await field(staff, "Reason").fill("Shot in the gut");
+  await save(staff);
+  await expect(staff).toHaveURL(/captures\/[0-9a-f-]{36}$/);
+  await expect(seen(staff, "Shot in the gut")).toBeInViewport();
+  await expect(button(hunter, "Show QR codes for delivery (1)")).toBeVisible();
+});
+
+test("a lot's labels lead to what they lack, and number its packs", async ({ p, open }) => {
+  await p.admin.call(organizationApi.update, { body: { revision: 1, address: "見本県架空町1-2-3" } });
+  const { id } = await p.lot([[await p.butchered(), 5000]], { process: "cut", storage: "frozen" });
+  const staff = await open(p.staff, `/lots/${id}`);
+  await button(staff, "Print labels").click();
+  await expect(button(staff, "Print")).toBeDisabled();
+  await expectAccessible(staff, "the labels dialog");
+  await button(staff, "Enter them").click();
+  await field(staff, "Expiry date").fill("2099-01-02");
+  await save(staff);
+  await button(staff, "Print labels").click();
+  await field(staff, "Weight of each pack").fill("1.5");
+  await expect(field(staff, "Labels")).toHaveValue("3");
+  expect(textOf(await downloadOf(staff, () => button(staff, "Print").click())).match(/鹿ロース/g)).toHaveLength(3);
 });

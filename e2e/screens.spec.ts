@@ -1,4 +1,3 @@
-import AxeBuilder from "@axe-core/playwright";
 import { capturesApi } from "@game-meat/contract/captures";
 import { demoApi } from "@game-meat/contract/demo";
 import { documentsApi } from "@game-meat/contract/documents";
@@ -6,6 +5,7 @@ import { lotsApi } from "@game-meat/contract/lots";
 import { ROLE_NAMES } from "@game-meat/domain/roles";
 import { clientOf } from "../testing/client";
 import { startProduct } from "../testing/product";
+import { expectAccessible } from "./support/access";
 import { test as base, button, DESKTOP, expect, PHONE } from "./support/test";
 
 const test = base.extend({
@@ -61,15 +61,20 @@ function cutOffText(scale) {
 }
 
 async function inspect(page, path, picture) {
+  const refused = [];
+  // Sign-in screens ask whether there is a session, and 401 is the answer.
+  const note = (reply) => reply.status() >= 400 && reply.status() !== 401 && refused.push(reply.url());
+  page.on("response", note);
   await page.goto(`/${path}`, { waitUntil: "networkidle" });
+  page.off("response", note);
+  // A screen that failed to load would pass every check below.
+  expect.soft(refused, path).toEqual([]);
   const name = path.replace(/[0-9a-f-]{36}/, "one").replaceAll("/", "-") || "home";
   const viewport = page.viewportSize();
   for (const colorScheme of ["dark", "light"]) {
     await page.emulateMedia({ colorScheme });
     await page.screenshot({ path: picture(`${name}-${colorScheme}.png`) });
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(["wcag2a", "wcag2aa"]).analyze();
-    const found = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`);
-    expect.soft(found, `${name}, ${colorScheme}`).toEqual([]);
+    await expectAccessible(page, `${name}, ${colorScheme}`);
   }
 
   await page.setViewportSize({ width: 320, height: 700 });
