@@ -63,6 +63,10 @@ test("a barcode reader opens the reception, and a refusal there ends the deliver
   await expect(staff).toHaveURL(/captures\/[0-9a-f-]{36}$/);
   await expect(seen(staff, "Shot in the gut")).toBeInViewport();
   await expect(button(hunter, "Show QR codes for delivery (1)")).toBeVisible();
+  await hunter.goto("/captures");
+  await button(hunter, "Status").click();
+  await choose(hunter, "Refused");
+  await expect(button(hunter, /架空の沢/)).toHaveText([/^Deer/]);
 });
 
 test("a lot's labels lead to what they lack, and number its packs", async ({ p, open }) => {

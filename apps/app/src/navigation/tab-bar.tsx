@@ -3,7 +3,7 @@ import Menu from "lucide-react-native/icons/menu";
 import { View } from "react-native";
 import { useLanguage } from "../i18n/language";
 import { Text } from "../ui/text";
-import { space, themedStyles, useColors } from "../ui/theme";
+import { themedStyles, useColors } from "../ui/theme";
 import { Touchable } from "../ui/touchable";
 import { menuFor } from "./menu";
 import { MenuCount } from "./menu-count";
@@ -60,11 +60,11 @@ const useStyles = themedStyles((colors) => ({
     alignItems: "center",
     justifyContent: "center",
     minHeight: 60,
-    minWidth: 52,
+    minWidth: 60,
     borderTopWidth: 3,
     borderColor: "transparent",
   },
   active: { borderColor: colors.forest },
   label: { fontSize: 13, lineHeight: 18 },
-  count: { position: "absolute", top: 0, left: "50%", marginLeft: space.xs },
+  count: { position: "absolute", top: 0, left: "50%" },
 }));

@@ -2,7 +2,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
-import { Button } from "./button";
+import { Button, type ButtonProps } from "./button";
 import type { Icon } from "./icon";
 import { Row, Stack } from "./layout";
 import { Text } from "./text";
@@ -14,7 +14,7 @@ export interface NoticeProps {
   text: string;
   tone?: keyof typeof ICONS;
   icon?: Icon;
-  action?: { label: string; onPress(): unknown };
+  action?: Pick<ButtonProps, "label" | "onPress" | "needsNetwork">;
   children?: ReactNode;
 }
 

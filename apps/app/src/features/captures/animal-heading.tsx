@@ -17,7 +17,7 @@ export const animalName = (capture: Pick<CaptureSummary, "species" | "speciesOth
 export function AnimalHeading({ capture }: { capture: CaptureSummary }) {
   const t = useText(captureText);
   const { code, reception } = capture;
-  const weight = reception && `${t.carcassGrams} ${formatKg(reception.carcassGrams)}`;
+  const weight = reception && t.carcass(formatKg(reception.carcassGrams));
   return (
     <Row style={{ backgroundColor: useColors().stoneTint, borderRadius: RADIUS, padding: space.md }}>
       {reception && <TagNumber number={reception.tagNumber} />}

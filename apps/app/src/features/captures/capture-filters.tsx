@@ -1,5 +1,6 @@
 import { SPECIES_NAMES, STATUS_NAMES } from "@game-meat/domain/animals";
 import { formatDay, isDay, isMonth } from "@game-meat/domain/calendar";
+import { CONDITION_NAMES } from "@game-meat/domain/safety";
 import X from "lucide-react-native/icons/x";
 import { useUser } from "../../api/session";
 import { defineText, useLanguage, useText } from "../../i18n/language";
@@ -20,6 +21,8 @@ const text = defineText({
 
 export function CaptureFilters({
   status,
+  condition,
+  search,
   species,
   month,
   hunterId,
@@ -36,9 +39,14 @@ export function CaptureFilters({
     <Row wrap gap="sm" style={{ paddingBottom: space.sm }}>
       <Select<string>
         label={t.status}
-        choices={choicesOf(STATUS_NAMES, language)}
-        value={status}
-        onChange={(value) => setParams({ status: value })}
+        choices={choicesOf({ ...STATUS_NAMES, ...CONDITION_NAMES }, language)}
+        value={condition ?? status}
+        onChange={(value = "") =>
+          setParams({
+            status: value in STATUS_NAMES ? value : undefined,
+            condition: value in CONDITION_NAMES ? value : undefined,
+          })
+        }
       />
       <Select<string>
         label={t.species}
@@ -66,6 +74,9 @@ export function CaptureFilters({
           label={t.received(day(receivedFrom), day(receivedTo))}
           onPress={() => setParams({ receivedFrom: undefined, receivedTo: undefined })}
         />
+      ) : null}
+      {search ? (
+        <Button kind="outlined" icon={X} label={search} onPress={() => setParams({ search: undefined })} />
       ) : null}
       {rankId ? (
         <Button kind="outlined" icon={X} label={t.oneRank} onPress={() => setParams({ rankId: undefined })} />

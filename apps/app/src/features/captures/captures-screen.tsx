@@ -32,6 +32,7 @@ const text = defineText({
   en: {
     tagColumn: "Tag",
     select: "Select",
+    choose: "Choose the captures to show",
     show: (count: number) => `Show ${counted(count, "QR code")}`,
     noMatch: "No captures match",
     widen: "Try fewer filters.",
@@ -39,6 +40,7 @@ const text = defineText({
   ja: {
     tagColumn: "タグ",
     select: "まとめて選ぶ",
+    choose: "表示する個体を選んでください",
     show: (count) => `${count}頭のQRコードを表示`,
     noMatch: "該当する記録はありません",
     widen: "絞り込みを減らしてみてください。",
@@ -95,7 +97,7 @@ export default function CapturesScreen({ open, ...filters }: Params<"Captures">)
   const footer = chosen ? (
     <Button
       icon={QrCode}
-      label={t.show(chosen.length)}
+      label={chosen.length > 0 ? t.show(chosen.length) : t.choose}
       disabled={chosen.length === 0}
       onPress={() => go("QrSheet", { ids: chosen.join(",") })}
     />

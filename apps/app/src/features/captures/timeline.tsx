@@ -7,24 +7,23 @@ import { Section } from "../../ui/layout";
 import { STATUS_LOOKS } from "../../ui/status-badge";
 import { Step } from "../../ui/step";
 import { Text } from "../../ui/text";
+import { captureText } from "./text";
 
 const text = defineText({
   en: {
     title: "Progress",
-    carcass: (kg: string) => `Carcass ${kg}`,
     rank: (name: string) => `Rank ${name}`,
     yield: (pct: string) => `Yield ${pct}%`,
   },
   ja: {
     title: "進み具合",
-    carcass: (kg) => `と体 ${kg}`,
     rank: (name) => `ランク ${name}`,
     yield: (pct) => `歩留まり ${pct}%`,
   },
 });
 
 export function Timeline({ capture }: { capture: Capture }) {
-  const t = useText(text);
+  const t = { ...useText(captureText), ...useText(text) };
   const language = useLanguage();
   const { reception, purchase, butchering } = capture;
   const done = (at: string, by: string) => `${formatInstant(at, language)} · ${by}`;

@@ -127,13 +127,13 @@ function DocumentDetail({ document }: { document: Document & { fileUrl: string }
         <Notice
           tone="warning"
           text={t.outdatedBecause}
-          action={may.supersede ? { label: t.supersede, onPress: supersede } : undefined}
+          action={may.supersede ? { label: t.supersede, onPress: supersede, needsNetwork: true } : undefined}
         />
       )}
       {live && !outdated && may.confirm && confirmBy && !confirmation ? (
         <Notice
           text={t.pleaseConfirm(formatDay(confirmBy, language))}
-          action={{ label: t.confirmIt, onPress: confirm }}
+          action={{ label: t.confirmIt, onPress: confirm, needsNetwork: true }}
         />
       ) : null}
       <Stack gap="none">

@@ -34,6 +34,7 @@ import { documentText } from "./text";
 
 const text = defineText({
   en: {
+    period: "Period",
     month: "Pick a month",
     preview: "Preview",
     issueIt: "Issue",
@@ -51,6 +52,7 @@ const text = defineText({
       "This hunter has no registration number for these dates. The invoice states the share of tax that you may deduct.",
   },
   ja: {
+    period: "対象期間",
     month: "月で選ぶ",
     preview: "プレビュー",
     issueIt: "発行する",
@@ -66,6 +68,11 @@ const text = defineText({
     notQualified: "この期間、捕獲者に登録番号がありません。仕入税額控除の割合を記載します。",
   },
 });
+
+function wholeMonth({ periodFrom, periodTo }: { periodFrom: string; periodTo: string }) {
+  const month = periodFrom.slice(0, 7);
+  return isDay(periodFrom) && periodFrom === `${month}-01` && periodTo === monthPeriod(month).to ? month : undefined;
+}
 
 export default function NewDocumentScreen({ captureId, hunterId = "" }: Params<"NewDocument">) {
   const t = {
@@ -161,7 +168,7 @@ export default function NewDocumentScreen({ captureId, hunterId = "" }: Params<"
       {!captureId && (
         <>
           <Labelled label={t.hunter} error={chosenHunter.error}>
-            <Row wrap gap="sm">
+            <Row>
               <PersonSelect
                 required
                 label={t.choose}
@@ -169,7 +176,11 @@ export default function NewDocumentScreen({ captureId, hunterId = "" }: Params<"
                 value={values.hunterId || undefined}
                 onChange={chosenHunter.change}
               />
-              <MonthSelect required label={t.month} value={undefined} onChange={pickMonth} />
+            </Row>
+          </Labelled>
+          <Labelled label={t.period}>
+            <Row>
+              <MonthSelect required label={t.month} value={wholeMonth(values)} onChange={pickMonth} />
             </Row>
           </Labelled>
           <DateField form={form} name="periodFrom" label={t.from} />

@@ -61,7 +61,7 @@ export function OutdatedNotice(filters: QueryOf<typeof documentsApi.list>) {
     <Notice
       tone="warning"
       text={t.outdatedCount(documents.length)}
-      action={{ label: t.supersede, onPress: supersede }}
+      action={{ label: t.supersede, onPress: supersede, needsNetwork: true }}
     />
   );
 }

@@ -24,6 +24,7 @@ import { Section, Stack } from "../../ui/layout";
 import { FactRow, ListRow } from "../../ui/rows";
 import { Screen } from "../../ui/screen";
 import { Empty, Loaded } from "../../ui/states";
+import { captureText } from "../captures/text";
 import { usePerson } from "../users/person-select";
 
 const text = defineText({
@@ -36,7 +37,6 @@ const text = defineText({
     emptyHint: "An animal shows here once the processor has received it.",
     counts: (count: number, kg: string) => `${count} delivered · ${kg} purchased`,
     deliveries: (period: string) => `Deliveries, ${period}`,
-    carcass: (kg: string) => `Carcass ${kg}`,
     ungraded: "Not graded yet",
     rounding: "Invoice rounding",
     total: "Total",
@@ -55,7 +55,6 @@ const text = defineText({
     emptyHint: "処理施設が受入すると、ここに表示されます。",
     counts: (count, kg) => `${count}頭 · 買取重量 ${kg}`,
     deliveries: (period) => `${period}の搬入`,
-    carcass: (kg) => `と体 ${kg}`,
     ungraded: "格付け前",
     rounding: "端数調整",
     total: "合計",
@@ -81,7 +80,7 @@ function PeriodDetail({
   name: string;
   totals: Totals;
 }) {
-  const t = { ...useText(commonText), ...useText(text) };
+  const t = { ...useText(commonText), ...useText(captureText), ...useText(text) };
   const language = useLanguage();
   const { from, to } = boundsOf(period);
   const pages = usePages(capturesApi.list, { query: { hunterId, receivedFrom: from, receivedTo: to } });

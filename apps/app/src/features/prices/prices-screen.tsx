@@ -53,11 +53,11 @@ function PriceTable({ list, past }: { list: PriceList; past: boolean }) {
   const prices = pricesByCell(list);
   const bought = parts.filter((part) => ranks.some((rank) => prices.has(cellKey(rank.id, part.id))));
   const columns: Column<PartType>[] = [
-    { title: t.part, flex: 1.3, cell: ({ name }) => name },
+    { title: t.part, flex: 1.45, cell: ({ name }) => name },
     ...ranks.map((rank) => ({
       title: rank.name,
       figure: true,
-      flex: rank.name.length > 3 ? 1.2 : 1,
+      flex: rank.name.length > 3 ? 1.3 : 1,
       cell: (part: PartType) => {
         const price = prices.get(cellKey(rank.id, part.id));
         return price === undefined ? "—" : groupDigits(price);

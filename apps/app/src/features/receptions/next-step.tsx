@@ -50,7 +50,13 @@ export function NextStepButton({ capture }: { capture: Animal }) {
 /** On with this animal, or on to the next. */
 export const NextStepBar = ({ capture }: { capture: Animal }) => (
   <Row wrap gap="sm" style={{ alignItems: "stretch" }}>
-    <Button kind="outlined" icon={ScanLine} label={useText(text).scanNext} onPress={() => openFromMenu("Scan")} />
+    <Button
+      kind="outlined"
+      grow={!nextStepOf(capture)}
+      icon={ScanLine}
+      label={useText(text).scanNext}
+      onPress={() => openFromMenu("Scan")}
+    />
     <NextStepButton capture={capture} />
   </Row>
 );
