@@ -74,10 +74,11 @@ test("a lot's labels lead to what they lack, and number its packs", async ({ p, 
   const { id } = await p.lot([[await p.butchered(), 5000]], { process: "cut", storage: "frozen" });
   const staff = await open(p.staff, `/lots/${id}`);
   await button(staff, "Print labels").click();
-  await expect(button(staff, "Print")).toBeDisabled();
+  await expect(seen(staff, "A label still needs: expiry date, metal detection")).toBeVisible();
   await expectAccessible(staff, "the labels dialog");
   await button(staff, "Enter them").click();
   await field(staff, "Expiry date").fill("2099-01-02");
+  await staff.getByRole("checkbox", { name: "Metal detection done" }).click();
   await save(staff);
   await button(staff, "Print labels").click();
   await field(staff, "Weight of each pack").fill("1.5");

@@ -7,6 +7,7 @@ import { formatInstant, nowOrAfter } from "@game-meat/domain/calendar";
 import { formatKg, formatYen, gramsSoFar, kgText, parseWeight, sum, weightOrNothing } from "@game-meat/domain/units";
 import { useState } from "react";
 import { together, useRead } from "../../api/reads";
+import { refetchNow } from "../../api/refetch";
 import { DateField } from "../../forms/fields";
 import { FormScreen } from "../../forms/form-screen";
 import { useGoOn } from "../../forms/use-go-on";
@@ -94,7 +95,12 @@ function ButcheringForm({
       ],
       review: (values) => ({ warnings: warningsOf(values) }),
     },
-    onSaved: () => (goOn.wanted() ? replace("NewLot", { captureId: id }) : returnTo("Capture", { id })),
+    async onSaved() {
+      if (!goOn.wanted()) return returnTo("Capture", { id });
+      // The lot starts from the weight that was just saved.
+      await refetchNow();
+      replace("NewLot", { captureId: id });
+    },
   });
 
   const { toggle, keys, fieldProps } = useWeightKeys(form, [

@@ -1,5 +1,7 @@
 import { type Lot, lotsApi } from "@game-meat/contract/lots";
+import { LABEL_NEEDS } from "@game-meat/domain/lots";
 import { divideDown, kgText, parseWeight } from "@game-meat/domain/units";
+import { keysOf, listed } from "@game-meat/domain/wording";
 import Printer from "lucide-react-native/icons/printer";
 import { useState } from "react";
 import { fetchFile } from "../../api/files";
@@ -26,7 +28,7 @@ export const labelsText = defineText({
     countRange: `Enter a number from 1 to ${MAX_LABELS}`,
     pack: "Weight of each pack",
     print: "Print",
-    incomplete: "A label needs the lot's process, expiry date and storage.",
+    incomplete: (missing: string) => `A label still needs: ${missing}`,
     complete: "Enter them",
   },
   ja: {
@@ -38,7 +40,7 @@ export const labelsText = defineText({
     countRange: `1〜${MAX_LABELS} の数字で入力してください`,
     pack: "1パックの内容量",
     print: "印刷",
-    incomplete: "ラベルには、加工方法・期限・保存方法が必要です。",
+    incomplete: (missing) => `ラベルに必要な項目が未入力です：${missing}`,
     complete: "入力する",
   },
 });
@@ -60,7 +62,8 @@ export function LabelsDialog({ lot, onClose }: { lot: Lot; onClose(): void }) {
     !weight.problem &&
     !countError &&
     fetchFile(lotsApi.labels, { params: { id: lot.id }, query: { paper, count, grams: weight.value } }, "print");
-  const incomplete = !(lot.process && lot.expiresOn && lot.storage);
+  const missing = keysOf(LABEL_NEEDS).filter((need) => !lot[need]);
+  const incomplete = missing.length > 0;
   function complete() {
     onClose();
     goTo("EditLot", { id: lot.id });
@@ -74,7 +77,13 @@ export function LabelsDialog({ lot, onClose }: { lot: Lot; onClose(): void }) {
   );
   return (
     <Dialog title={t.title} visible={!useAsking()} onClose={onClose} actions={actions}>
-      {incomplete && <Notice tone="warning" text={t.incomplete} action={{ label: t.complete, onPress: complete }} />}
+      {incomplete && (
+        <Notice
+          tone="warning"
+          text={t.incomplete(listed(missing.map((need) => LABEL_NEEDS[need]))[language])}
+          action={{ label: t.complete, onPress: complete }}
+        />
+      )}
       <Chips
         label={t.paper}
         choices={(["a4", "roll"] as const).map((value) => ({ value, label: t[value] }))}
