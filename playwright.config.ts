@@ -1,5 +1,5 @@
-import { execFileSync } from "node:child_process";
 import { defineConfig } from "@playwright/test";
+import { launchOptions } from "./testing/chromium";
 
 export default defineConfig({
   testDir: "e2e",
@@ -11,10 +11,6 @@ export default defineConfig({
   reporter: "list",
   use: {
     actionTimeout: 15_000,
-    launchOptions: {
-      executablePath: process.env.CHROMIUM ?? execFileSync("which", ["chromium"], { encoding: "utf8" }).trim(),
-      // Nothing that the app needs may come from another host.
-      args: ["--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost"],
-    },
+    launchOptions: launchOptions(),
   },
 });

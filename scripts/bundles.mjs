@@ -11,6 +11,8 @@ const SHARED = [
   "packages/contract/src",
 ];
 
+const manifest = () => JSON.parse(readFileSync(fromRoot("package.json"), "utf8"));
+
 export const buildServer = () =>
   unlessFresh("apps/server/dist/.built", [...SHARED, "apps/server/src"], async () => {
     const { build } = await import("esbuild");
@@ -23,7 +25,7 @@ export const buildServer = () =>
       format: "esm",
       target: "node20",
       // Our own packages are bundled; the rest are installed beside the bundle.
-      external: Object.keys(JSON.parse(readFileSync(fromRoot("package.json"), "utf8")).dependencies),
+      external: Object.keys(manifest().dependencies),
     });
   });
 
@@ -75,3 +77,18 @@ export const buildWebApp = () =>
       }
     },
   );
+
+/** Runs one of the project's own programs with this process's arguments. */
+export async function runTypeScript(entry, node = process.execPath) {
+  // Beside the server's bundle, where it finds the migrations and workers.
+  const outfile = fromRoot("apps/server/dist", `${basename(entry, ".ts")}.tool.js`);
+  const { build } = await import("esbuild");
+  const { dependencies, devDependencies } = manifest();
+  const external = Object.keys({ ...dependencies, ...devDependencies });
+  await build({ entryPoints: [fromRoot(entry)], outfile, bundle: true, platform: "node", format: "esm", external });
+  try {
+    run(node, [outfile, ...process.argv.slice(2)], { stdio: "inherit" });
+  } finally {
+    rmSync(outfile);
+  }
+}

@@ -12,7 +12,7 @@ export async function screensOf({ id: userId, role, call }) {
     return [
       ...["", "captures", `captures/${id}`, "captures/new", `captures/${registered.id}/edit`, "captures/qr"],
       ...["prices", "documents", `documents/${document.id}`, "history", "payments", `bank-accounts/${userId}`],
-      ...["notifications", "more", "account", "account/password"],
+      ...["notifications", "more", "account", "account/password", "guide"],
     ];
   }
   const lot = await first(lotsApi.list, {});
@@ -23,7 +23,7 @@ export async function screensOf({ id: userId, role, call }) {
       ...["lots", "lots/new", `lots/${lot.id}`, `lots/${lot.id}/edit`, `lots/${lot.id}/trace`],
     ];
   return [
-    ...["", "captures", "analysis", "month-close", "payments", "exports", "change-log", "organization"],
+    ...["", "captures", "analysis", "month-close", "payments", "exports", "change-log", "organization", "guide"],
     ...["hunters", "hunters/import", "staff", "people/new", `people/${hunter.id}`, `people/${hunter.id}/edit`],
     ...["edit", "history", "ranks-and-parts", "tax-rates"].map((screen) => `prices/${screen}`),
   ];

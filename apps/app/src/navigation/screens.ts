@@ -6,6 +6,7 @@ import { captureScreens } from "../features/captures/screens";
 import { changeLogScreens } from "../features/change-log/screens";
 import { documentScreens } from "../features/documents/screens";
 import { exportScreens } from "../features/exports/screens";
+import { guideScreens } from "../features/guide/screens";
 import { historyScreens } from "../features/history/screens";
 import { homeScreens } from "../features/home/screens";
 import { importScreens } from "../features/imports/screens";
@@ -31,6 +32,7 @@ export const screens = {
   ...changeLogScreens,
   ...documentScreens,
   ...exportScreens,
+  ...guideScreens,
   ...historyScreens,
   ...homeScreens,
   ...importScreens,

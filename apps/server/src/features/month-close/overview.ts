@@ -45,7 +45,9 @@ function rowsJson(month: Month) {
     ) owed using (hunter_id)
     left join (
       select hunter_id, sum(yen) as yen,
-        bool_or(exists (select from unnest(capture_ids) named where named in (select capture_id from receptions where received_on > ${to}))) as later
+        bool_or(capture_ids <> '{}' and ${to} < (
+          select max((select received_on from receptions where capture_id = named)) from unnest(capture_ids) named
+        )) as later
       from payments group by 1
     ) paid using (hunter_id)
     where u.role = 'hunter' order by ${byReading()}`);
