@@ -1,9 +1,9 @@
 import type { Language } from "@game-meat/domain/wording";
-import { getLocales } from "expo-localization";
+import { deviceLanguage } from "../platform/device-language";
 import { storage } from "../platform/storage";
 import { createStore } from "../store";
 
-const language = createStore<Language>(getLocales()[0]?.languageCode === "ja" ? "ja" : "en");
+const language = createStore<Language>(deviceLanguage() === "ja" ? "ja" : "en");
 
 export const useLanguage = language.use;
 export const currentLanguage = language.get;

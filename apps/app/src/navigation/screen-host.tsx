@@ -1,5 +1,6 @@
 import { type ComponentType, lazy, Suspense, useMemo } from "react";
 import { useSession } from "../api/session";
+import SignInScreen from "../features/auth/sign-in-screen";
 import { CrashBoundary } from "../features/monitoring/crash-boundary";
 import { useLanguage } from "../i18n/language";
 import { Screen, ScreenFrame } from "../ui/screen";
@@ -11,7 +12,8 @@ import { screens } from "./screens";
 import { tabsFor } from "./tab-bar";
 import { useNavigate } from "./use-navigate";
 
-const components = new Map<ScreenDeclaration, ComponentType>();
+// Sign-in comes with the first download, which saves a first visit one more round trip.
+const components = new Map<ScreenDeclaration, ComponentType>([[screens.SignIn, SignInScreen]]);
 
 function componentOf(declaration: ScreenDeclaration) {
   const component = components.get(declaration) ?? lazy(declaration.load as () => Promise<{ default: ComponentType }>);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
 import { useColors } from "./theme";
 
@@ -26,7 +27,17 @@ export interface AppTextProps extends TextProps {
   color?: string;
 }
 
-export function Text({ variant = "body", strong, muted, figure, center, color, style, ...props }: AppTextProps) {
+/** Memoized, because a form draws itself again at every key and most of it is text. */
+export const Text = memo(function Text({
+  variant = "body",
+  strong,
+  muted,
+  figure,
+  center,
+  color,
+  style,
+  ...props
+}: AppTextProps) {
   const colors = useColors();
   const ink = { color: color ?? (muted ? colors.muted : colors.ink) };
   return (
@@ -35,4 +46,4 @@ export function Text({ variant = "body", strong, muted, figure, center, color, s
       style={[variants[variant], ink, strong && marks.strong, figure && marks.figure, center && marks.center, style]}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from "react-native";
+import { Appearance, StyleSheet, useWindowDimensions } from "react-native";
+import { createStore } from "../store";
 
 const light = {
   paper: "#FAF7F0",
@@ -53,7 +54,12 @@ export const RADIUS = 4;
 export const TARGET = 48;
 const WIDE_FROM = 900;
 
-export const useColors = () => (useColorScheme() === "dark" ? dark : light);
+const colorsOf = (scheme: unknown) => (scheme === "dark" ? dark : light);
+// One listener for the whole app. In browsers, useColorScheme adds and removes one at every render of every text.
+const palette = createStore(colorsOf(Appearance.getColorScheme()));
+Appearance.addChangeListener(({ colorScheme }) => palette.set(colorsOf(colorScheme)));
+
+export const useColors = palette.use;
 
 /** True where there is room for the sidebar, tables, and a list beside its detail. */
 export const useWide = () => useWindowDimensions().width >= WIDE_FROM;

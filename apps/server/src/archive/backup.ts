@@ -20,7 +20,7 @@ import { appliedMigrations, type StoredTable, storedFiles, storedTables } from "
 
 export const ARCHIVE_FORMAT = 1;
 export const [HEADER, SEAL] = ["header.json", "seal.sha256"];
-const ROWS_AN_ENTRY = 2000;
+const ROWS_AN_ENTRY = 500;
 
 export type Progress = (line: string) => void;
 type NamedFile = { key: string; name?: string };
@@ -70,7 +70,7 @@ async function addTable(
       `[${batch.map(({ json }) => json).join(",\n")}]`,
     );
     count += batch.length;
-    if (entries % 50 === 0) progress(`${name}: ${count} rows so far`);
+    if (entries % 200 === 0) progress(`${name}: ${count} rows so far`);
   }
   if (count > 0) progress(`${name}: ${count} rows`);
 }

@@ -75,7 +75,7 @@ async function load({ asOwner, files }: Services, file: string, migrations: stri
             select ${tx(table.columns)} from json_populate_recordset(null::${tx(table.name)}, ${content.toString()}::text::json)`;
         else if (hashInKey(key) === sha256(content).toString("hex")) await files.put(key, content);
         else if (name !== HEADER) progress(`${name} was damaged before it was backed up, and is left out.`);
-        if (++count % 25 === 0) progress(`Restored ${count} parts, now at ${name}`);
+        if (++count % 100 === 0) progress(`Restored ${count} parts, now at ${name}`);
       }
     });
     for (const { name, serials } of tables)

@@ -3,6 +3,7 @@ import { type PartType, pricesApi } from "@game-meat/contract/prices";
 import { japanDay } from "@game-meat/domain/calendar";
 import { isRefused } from "@game-meat/domain/price";
 import { formatYen } from "@game-meat/domain/units";
+import { useDeferredValue } from "react";
 import { together, useRead } from "../../api/reads";
 import { CheckField, ChoiceField } from "../../forms/fields";
 import { FormScreen } from "../../forms/form-screen";
@@ -64,8 +65,9 @@ function GradingForm(context: GradingContext) {
       <RunningTotal label={t.total} note={breakdown} figure={priced ? formatYen(priced.totalYen) : "—"} />
     </>
   );
-  return (
-    <FormScreen form={form} actions={toggle} footer={footer} alternative={!capture.purchase && goOn.button(form)}>
+  // A key redraws its own box and the total at once. The rest follows when there is time.
+  const fields = useDeferredValue(
+    <>
       <AnimalHeading capture={capture} />
       <Restrictions capture={capture} />
       {!terms.version && <Notice tone="warning" text={t.noPrices} />}
@@ -101,6 +103,11 @@ function GradingForm(context: GradingContext) {
       )}
       <AdjustmentFields form={form} />
       {capture.purchase && <CheckField form={form} name="reprice" label={t.reprice} hint={t.repriceHint} />}
+    </>,
+  );
+  return (
+    <FormScreen form={form} actions={toggle} footer={footer} alternative={!capture.purchase && goOn.button(form)}>
+      {fields}
     </FormScreen>
   );
 }
