@@ -4,10 +4,11 @@ services:
     restart: unless-stopped
     environment:
       PUBLIC_URL: https://${DOMAIN:?}
-      DATABASE_URL: postgres://postgres:${POSTGRES_PASSWORD:?}@database/postgres
+      DATABASE_URL: postgres://game_meat:${POSTGRES_PASSWORD:?}@database/game_meat
+      BACKUP_DIR: /backups
       # Only the proxy can reach the app, from the private network of these containers.
       TRUST_PROXY: uniquelocal
-    volumes: [files:/data]
+    volumes: [files:/data, backups:/backups]
     depends_on:
       database: { condition: service_healthy }
 
@@ -17,6 +18,8 @@ services:
     environment:
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?}
     volumes: [database:/var/lib/postgresql/data]
+    configs:
+      - { source: app-login, target: /docker-entrypoint-initdb.d/app-login.sql }
     healthcheck:
       test: [CMD, pg_isready, -h, localhost]
       interval: 5s
@@ -28,7 +31,15 @@ services:
     ports: ["80:80", "443:443"]
     volumes: [certificates:/data]
 
+configs:
+  app-login:
+    content: |
+      create role game_meat login createrole password '${POSTGRES_PASSWORD:?}';
+      create database game_meat owner game_meat;
+      alter role postgres password null;
+
 volumes:
   files:
+  backups:
   database:
   certificates:

@@ -7,6 +7,7 @@ import { join } from "node:path";
 import { authApi } from "@game-meat/contract/auth";
 import { capturesApi } from "@game-meat/contract/captures";
 import { documentsApi } from "@game-meat/contract/documents";
+import { notificationsApi } from "@game-meat/contract/notifications";
 import { AwsClient } from "aws4fetch";
 import postgres from "postgres";
 import { afterAll, beforeAll, expect, test } from "vitest";
@@ -31,6 +32,12 @@ const issueSlip = async (p, { id }) => {
   return p.staff.call(documentsApi.issue, { body: { type: "slip", captureIds: [id] } });
 };
 const pdfOf = (url, person, { id }) => clientOf(url, person.session.accessToken)(documentsApi.pdf, { params: { id } });
+/** A write with no reply, whose remembered result is JSON's null. */
+const markRead = (url, person) =>
+  clientOf(url, person.session.accessToken)(notificationsApi.markRead, {
+    body: {},
+    headers: { "idempotency-key": "read" },
+  });
 const tablesOf = (file) =>
   execFileSync("tar", ["-xzOf", file, "--wildcards", "tables/*"], { encoding: "utf8", maxBuffer: 2 ** 28 })
     .split(/,\n|\]\[|^\[|\]$/)
@@ -47,6 +54,7 @@ beforeAll(async () => {
   await p.ship(await p.lot([[capture, 5000]]), 2000);
   const slip = await issueSlip(p, capture);
   season = { p, capture, slip, pdf: await pdfOf(embedded.url, p.hunter, slip) };
+  await markRead(embedded.url, p.hunter);
   await embedded.cli("backup", archive);
 });
 afterAll(async () => {

@@ -19,6 +19,11 @@ test("a wrong setting or an unreachable database stops start-up with one line", 
   }
 });
 
+test("an empty store, which a forgotten setting opens, is not backed up or called sound", async () => {
+  await expect(product.cli("backup", "nothing.tar.gz")).rejects.toThrow("There are no records in");
+  expect(await product.cli("check")).toContain("There are no records in");
+});
+
 test("an application makes no account until the operator approves it, and a flood is refused", async () => {
   const body = { name: "架空ジビエ", contactName: "架空 花子", email: "hanako@example.com" };
   const apply = (client = "192.0.2.1") =>

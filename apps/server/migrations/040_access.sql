@@ -118,7 +118,8 @@ create table idempotency_keys (
   route text not null,
   key text not null,
   fingerprint bytea not null,
-  result json not null,
+  -- JSON, kept as text: in an archive, JSON's null could not be told from SQL's.
+  result text not null,
   created_at timestamptz(3) not null default now(),
   primary key (user_id, route, key)
 );

@@ -60,7 +60,8 @@ export function readSettings(variables: NodeJS.ProcessEnv) {
     // A proxy on this machine is believed about who the client is, and no other unless it is named.
     trustProxy: env.TRUST_PROXY ?? "loopback",
     logLevel: env.LOG_LEVEL ?? "info",
-    backupDir: resolve(env.BACKUP_DIR ?? join(dataDir, "backups")),
+    // A database server may have backups of its own. The embedded one has nobody else.
+    backupDir: env.BACKUP_DIR ?? (env.DATABASE_URL ? undefined : join(dataDir, "backups")),
     backupsKept: env.BACKUP_KEEP ?? 14,
     s3: s3Of(env),
     databaseUrl: env.DATABASE_URL,

@@ -14,7 +14,7 @@ export const systemApi = {
     method: "GET",
     path: "/ready",
     roles: "public",
-    summary: "204 while the database and the file store both answer, and 503 otherwise",
+    summary: "204 while the database answers, and 503 otherwise",
   }),
   openApi: route({
     method: "GET",

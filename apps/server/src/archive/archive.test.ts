@@ -10,6 +10,7 @@ import { onRealPostgres, test } from "../../../../testing/server";
 import { asSystem } from "../db/database";
 import { shippedMigrations } from "../db/migrate";
 import { createOrganization } from "../features/organization/create";
+import { storeFile } from "../files/store";
 import { openServices } from "../services";
 import { readSettings } from "../settings";
 import { backUp } from "./backup";
@@ -25,28 +26,72 @@ async function newFolder() {
   return folder;
 }
 
+/** A store of its own, with one processor and one photo. */
+async function smallStore(migrations) {
+  const settings = readSettings({ DATA_DIR: await newFolder(), BACKUP_KEEP: "3" });
+  const services = await openServices(settings, migrations);
+  onTestFinished(services.close);
+  const { orgId } = await asSystem(services.pool, (tx) =>
+    createOrganization(tx, { name: "見本", displayName: "見本", loginId: "owner", language: "ja" }),
+  );
+  const key = await storeFile(services.files, orgId, "jpg", await smallPhoto());
+  await services.asOwner(
+    (tx) =>
+      tx`insert into photos (id, org_id, uploaded_by, file_key) select gen_random_uuid(), org_id, id, ${key} from users`,
+  );
+  return {
+    services,
+    photo: join(settings.dataDir, "files", key),
+    inBackups: (name) => join(settings.backupDir, name),
+    backUpAt: (day, time = "03:00") => backUpDaily(services, Date.parse(`2027-02-0${day}T${time}+09:00`)),
+    backups: async () =>
+      (await fs.readdir(settings.backupDir)).map((name) => name.replace(/daily-2027-02-|.tar.gz/g, "")),
+  };
+}
+
+/** Returns the way to undo it. */
+function pretendFreeMb(freeMb) {
+  const disk = vi.spyOn(fs, "statfs").mockImplementation(async () => ({ bavail: await freeMb(), bsize: 2 ** 20 }));
+  const undo = () => {
+    disk.mockRestore();
+    syncBuiltinESMExports();
+  };
+  syncBuiltinESMExports();
+  onTestFinished(undo);
+  return undo;
+}
+
 describe.skipIf(onRealPostgres)("on the embedded database", () => {
-  test("a backup is made once a day, after three in Japan, and only the latest are kept", async ({ server }) => {
-    const backupDir = await newFolder();
-    const services = { ...server.services, settings: { ...server.services.settings, backupDir, backupsKept: 2 } };
-    await fs.writeFile(join(backupDir, "my-own.tar.gz"), "");
-    for (const at of ["01T03:00", "02T03:00", "02T15:00", "03T03:00", "04T02:59"])
-      await backUpDaily(services, Date.parse(`2027-02-${at}+09:00`));
-    expect(await fs.readdir(backupDir)).toEqual([
-      "daily-2027-02-02.tar.gz",
-      "daily-2027-02-03.tar.gz",
-      "my-own.tar.gz",
-    ]);
+  test("a backup is made once a day, after three in Japan, and the oldest give way to count and to room", async () => {
+    const { backUpAt, backups, inBackups } = await smallStore();
+    await backUpAt(1);
+    for (const name of ["my-own.tar.gz", "daily-2027-01-31.tar.gz.part"]) await fs.writeFile(inBackups(name), "");
+    for (const at of [[2], [3], [3, "15:00"], [4], [5, "02:59"]]) await backUpAt(...at);
+    expect(await backups()).toEqual(["02", "03", "04", "my-own"]);
+
+    const undo = pretendFreeMb(async () => ((await backups()).includes("02") ? 100 : 1000));
+    await backUpAt(5);
+    expect(await backups()).toEqual(["03", "04", "05", "my-own"]);
+    undo();
+    pretendFreeMb(() => 100);
+    await expect(backUpAt(6)).rejects.toThrow("under 200 MB free");
+    expect(await backups()).toEqual(["04", "05", "my-own"]);
+  });
+
+  test("once a file is damaged, the last backup that has it whole is kept, and a restore tells of the loss", async () => {
+    const { backUpAt, backups, inBackups, photo } = await smallStore();
+    await backUpAt(1);
+    await fs.truncate(photo, 10);
+    for (const day of [2, 3, 4, 5]) await expect(backUpAt(day)).rejects.toThrow("Run game-meat check");
+    expect(await backups()).toEqual(["01", "03-incomplete", "04-incomplete", "05-incomplete"]);
+    const latest = inBackups("daily-2027-02-05-incomplete.tar.gz");
+    expect(await restore(readSettings({ DATA_DIR: await newFolder() }), latest, quiet)).toEqual({ lostFiles: 1 });
   });
 
   test("a backup of an earlier version is restored and then migrated", async () => {
     const [folder, shipped] = [await newFolder(), await shippedMigrations()];
-    const [earlier, later] = ["earlier", "later"].map((name) => readSettings({ DATA_DIR: join(folder, name) }));
-    const old = await openServices(earlier, shipped.slice(0, -1));
-    await asSystem(old.pool, (tx) =>
-      createOrganization(tx, { name: "見本", displayName: "見本", loginId: "owner", language: "ja" }),
-    );
-    await backUp(old, join(folder, "old.tar.gz"), quiet).finally(old.close);
+    const later = readSettings({ DATA_DIR: join(folder, "later") });
+    await backUp((await smallStore(shipped.slice(0, -1))).services, join(folder, "old.tar.gz"), quiet);
 
     await restore(later, join(folder, "old.tar.gz"), quiet);
     const { asOwner, close } = await openServices(later, []);
@@ -59,13 +104,7 @@ describe.skipIf(onRealPostgres)("on the embedded database", () => {
 test("on a nearly full disk, files and backups are refused and records are still saved", async ({ p, server }) => {
   const folder = await newFolder();
   const photo = { params: { id: randomUUID() }, body: await smallPhoto() };
-  const disk = vi.spyOn(fs, "statfs").mockResolvedValue({ bavail: 100, bsize: 2 ** 20 });
-  const makeRoom = () => {
-    disk.mockRestore();
-    syncBuiltinESMExports();
-  };
-  syncBuiltinESMExports();
-  onTestFinished(makeRoom);
+  const makeRoom = pretendFreeMb(() => 100);
 
   await expect(p.hunter.call(api.photos.upload, photo)).rejects.toMatchObject({ status: 507, code: "storage_full" });
   await expect(backUp(server.services, join(folder, "full.tar.gz"), quiet)).rejects.toThrow("under 200 MB free");

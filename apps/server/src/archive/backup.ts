@@ -5,7 +5,6 @@ import { createHash } from "node:crypto";
 import { createWriteStream } from "node:fs";
 import { rename, rm } from "node:fs/promises";
 import { dirname } from "node:path";
-import { buffer } from "node:stream/consumers";
 import { pipeline } from "node:stream/promises";
 import { createGzip } from "node:zlib";
 import { pack } from "tar-stream";
@@ -16,7 +15,7 @@ import { requireRoom } from "../files/room";
 import { syncPath } from "../files/sync-path";
 import type { Services } from "../services";
 import { VERSION } from "../version";
-import { appliedMigrations, type StoredTable, storedFiles, storedTables } from "./catalogue";
+import { appliedMigrations, readIntact, type StoredTable, storedFiles, storedTables } from "./catalogue";
 
 export const ARCHIVE_FORMAT = 1;
 export const [HEADER, SEAL] = ["header.json", "seal.sha256"];
@@ -75,7 +74,7 @@ async function addTable(
   if (count > 0) progress(`${name}: ${count} rows`);
 }
 
-/** Returns the keys of files that the store has lost. A backup of all the rest is still worth having. */
+/** Returns the keys of files that are missing or damaged. A backup of all the rest is still worth having. */
 async function addFiles(
   { files }: Services,
   add: Add,
@@ -85,8 +84,8 @@ async function addFiles(
   const lost: string[] = [];
   let count = 0;
   for await (const { key, name = `files/${key}` } of wanted) {
-    const file = await files.get(key);
-    if (file) await add(name, await buffer(file));
+    const { content } = await readIntact(files, key);
+    if (content) await add(name, content);
     else lost.push(key);
     if (++count % 200 === 0) progress(`files: ${count} so far`);
   }
@@ -117,6 +116,7 @@ export async function backUp(services: Services, file: string, progress: Progres
       for (const table of await storedTables(tx)) await addTable(tx, add, table, sql`true`, progress);
     });
     lost = await addFiles(services, add, storedFiles(services.pool), progress);
+    for (const key of lost) await add(`lost/${key}`, "");
   });
   return { lost };
 }

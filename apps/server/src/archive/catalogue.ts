@@ -1,5 +1,8 @@
+import { buffer } from "node:stream/consumers";
 import { asSystem } from "../db/database";
 import type { Pool, Transaction } from "../db/sql";
+import type { FileStore } from "../files/store";
+import { sha256 } from "../keys";
 
 export interface StoredTable {
   name: string;
@@ -37,4 +40,16 @@ export async function* storedFiles(pool: Pool) {
 }
 
 /** A file's key ends in the SHA-256 of its bytes. */
-export const hashInKey = (key: string) => /^[0-9a-f-]{36}\/([0-9a-f]{64})\.(jpg|pdf)$/.exec(key)?.[1];
+export const matchesKey = (key: string, content: Buffer) =>
+  /^[0-9a-f-]{36}\/([0-9a-f]{64})\.(jpg|pdf)$/.exec(key)?.[1] === sha256(content).toString("hex");
+
+/** A file's bytes, or what is wrong with it. */
+export async function readIntact(files: FileStore, key: string) {
+  const file = await files.get(key);
+  if (!file) return { fault: "the file is missing" };
+  const content = await buffer(file);
+  return matchesKey(key, content) ? { content } : { fault: "the file's hash is wrong" };
+}
+
+export const hasRecords = async (tx: Transaction) =>
+  (await tx`select from organizations union all select from applications limit 1`).length > 0;

@@ -1,9 +1,7 @@
-import { buffer } from "node:stream/consumers";
 import { asSystem } from "../db/database";
 import { type Fragment, sql } from "../db/sql";
-import { sha256 } from "../keys";
 import type { Services } from "../services";
-import { hashInKey, storedFiles } from "./catalogue";
+import { readIntact, storedFiles } from "./catalogue";
 
 /** Each query names the records that break it. The arithmetic is written again here on purpose, as a second opinion. */
 export const invariants = (): Record<string, Fragment> => ({
@@ -55,8 +53,7 @@ export async function* breaches({ pool, files }: Services) {
     for (const [record] of await asSystem(pool, (tx) => tx`${query}`.values())) yield `${record}: ${breach}`;
 
   for await (const { key } of storedFiles(pool)) {
-    const file = await files.get(key);
-    if (!file) yield `${key}: the file is missing`;
-    else if (sha256(await buffer(file)).toString("hex") !== hashInKey(key)) yield `${key}: the file's hash is wrong`;
+    const { fault } = await readIntact(files, key);
+    if (fault) yield `${key}: ${fault}`;
   }
 }

@@ -7,11 +7,10 @@ import { createGunzip } from "node:zlib";
 import { extract } from "tar-stream";
 import { shippedMigrations } from "../db/migrate";
 import type { Transaction } from "../db/sql";
-import { sha256 } from "../keys";
 import { openServices, type Services } from "../services";
 import type { Settings } from "../settings";
 import { ARCHIVE_FORMAT, HEADER, type Progress, SEAL } from "./backup";
-import { appliedMigrations, hashInKey, type StoredTable, storedTables } from "./catalogue";
+import { appliedMigrations, hasRecords, matchesKey, type StoredTable, storedTables } from "./catalogue";
 
 /** Ends only if the archive is whole and its seal is true. */
 async function* entriesOf(file: string) {
@@ -55,10 +54,10 @@ async function withoutRules(tx: Transaction, tables: StoredTable[], load: () => 
 }
 
 async function load({ asOwner, files }: Services, file: string, migrations: string[], progress: Progress) {
+  let lostFiles = 0;
   await asOwner(async (tx) => {
     await tx`lock table organizations, applications`;
-    if ((await tx`select from organizations union all select from applications limit 1`).length > 0)
-      throw new Error("This store has data already. Restore into an empty one.");
+    if (await hasRecords(tx)) throw new Error("This store has data already. Restore into an empty one.");
     if ((await appliedMigrations(tx)).length > migrations.length)
       throw new Error("The backup is older than this store's empty tables. Restore into a new folder or database.");
 
@@ -73,8 +72,8 @@ async function load({ asOwner, files }: Services, file: string, migrations: stri
           await tx`
             insert into ${tx(table.name)} (${tx.unsafe(table.columns.map((column) => `"${column}"`).join())}) overriding system value
             select ${tx(table.columns)} from json_populate_recordset(null::${tx(table.name)}, ${content.toString()}::text::json)`;
-        else if (hashInKey(key) === sha256(content).toString("hex")) await files.put(key, content);
-        else if (name !== HEADER) progress(`${name} was damaged before it was backed up, and is left out.`);
+        else if (matchesKey(key, content)) await files.put(key, content);
+        else if (name !== HEADER) lostFiles++;
         if (++count % 100 === 0) progress(`Restored ${count} parts, now at ${name}`);
       }
     });
@@ -83,6 +82,7 @@ async function load({ asOwner, files }: Services, file: string, migrations: stri
         await tx`select setval(pg_get_serial_sequence(${name}, ${column}), coalesce(max(${tx(column)}), 0) + 1, false) from ${tx(name)}`;
     await tx`analyze`;
   });
+  return { lostFiles };
 }
 
 /** Fills an empty store, all or nothing. Rows go into the tables of the version that wrote them, and are then migrated. */
@@ -91,6 +91,7 @@ export async function restore(settings: Settings, file: string, progress: Progre
   progress("Checking the archive…");
   const { migrations } = await verify(file);
   const services = await openServices(settings, migrations);
-  await load(services, file, migrations, progress).finally(services.close);
+  const outcome = await load(services, file, migrations, progress).finally(services.close);
   await (await openServices(settings)).close();
+  return outcome;
 }

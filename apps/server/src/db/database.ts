@@ -113,8 +113,8 @@ export class ActorDatabase {
     const { route, key, fingerprint } = this.attempt as Attempt;
     return sql`
       insert into idempotency_keys (route, key, fingerprint, result)
-      select ${route}, ${key}, ${fingerprint}, result from (select ${json} as result offset 0) reply where result is not null
-      returning result::text`;
+      select ${route}, ${key}, ${fingerprint}, result from (select (${json})::text as result offset 0) reply where result is not null
+      returning result`;
   }
 
   /**
@@ -127,7 +127,7 @@ export class ActorDatabase {
     const [, [first]] = await this.pool.batch([
       this.enter(this.pool),
       this.pool<{ text: string; same: boolean }[]>`
-        select result::text as text, fingerprint = ${fingerprint} as same
+        select result as text, fingerprint = ${fingerprint} as same
         from idempotency_keys where route = ${route} and key = ${key}`,
     ]);
     if (!first) throw failure;

@@ -11,8 +11,9 @@ let described: object | undefined;
 export const systemRoutes = implement(systemApi, {
   health: () => ({ status: "ok" as const, version: VERSION }),
 
-  async ready({ services: { pool, files } }) {
-    await Promise.all([pool`select`, files.check()]);
+  async ready({ services: { pool } }) {
+    // Not the file store: records are saved without it, and a load balancer would drop every server at once.
+    await pool`select`;
   },
 
   openApi: () => (described ??= openApiDocument()),
