@@ -98,6 +98,7 @@ const inputs = {
         pay: { method: "cash", paidOn: "2026-12-01" },
       },
     }),
+    previewSuccessor: async (p) => on(await issued(p)),
     supersede: async (p) => on(await issued(p), { body: {} }),
     attach: async (p, by) =>
       on(await issued(p, "slip", { renderOnDevice: true }, by), {

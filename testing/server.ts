@@ -13,7 +13,7 @@ import { createProcessor } from "./processor";
 import { freePort } from "./wait";
 
 /** The real server in this process, on the database that the test project provides or else an embedded one. */
-export async function startServer(variables = {}) {
+async function startServer(variables = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), "game-meat-"));
   const settings = readSettings({
     DATA_DIR: dataDir,

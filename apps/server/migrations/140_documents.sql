@@ -137,3 +137,16 @@ when ((old.grams, old.yen_per_kg) <> (new.grams, new.yen_per_kg)) execute functi
 create trigger outdate_documents_by_line after insert or delete on part_weights for each row execute function guard_documented('mark');
 create trigger outdate_documents after update on payments for each row
 when ((old.yen, old.method, old.paid_on) <> (new.yen, new.method, new.paid_on)) execute function guard_documented('mark');
+
+create function outdate_by_registration() returns trigger language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  update documents d set outdated = true
+  where d.hunter_id = new.id and d.type = 'invoice' and d.state = 'live' and not d.outdated and exists (
+    select from document_items i join receptions r using (capture_id)
+    where i.document_id = d.id and d.content #>> '{seller,invoiceRegNo}' is distinct from
+      case when r.received_on <@ daterange(new.registered_from, new.registered_to, '[]') then new.invoice_reg_no end
+  );
+  return null;
+end $$;
+create trigger outdate_documents after update of invoice_reg_no, registered_from, registered_to on users
+for each row execute function outdate_by_registration();

@@ -11,7 +11,7 @@ const EVERY_MS = 3_600_000;
 /** Longer than the app keeps a draft. */
 const KEY_LIFETIME_DAYS = 400;
 
-export const sweepExpired = ({ pool }: Services) =>
+const sweepExpired = ({ pool }: Services) =>
   asSystem(pool, async (tx) => {
     await tx`delete from idempotency_keys where created_at < now() - make_interval(days => ${KEY_LIFETIME_DAYS})`;
     await tx`delete from sessions where refreshed_at < now() - make_interval(days => ${SESSION_IDLE_DAYS})`;

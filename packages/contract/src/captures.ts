@@ -28,7 +28,7 @@ import {
 
 export const MAX_PHOTOS = 3;
 
-export const captureFields = object({
+const captureFields = object({
   species: oneOf(SPECIES),
   "speciesOther?": nullable(filledText(50)),
   capturedAt: pastInstant,

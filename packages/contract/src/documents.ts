@@ -88,7 +88,6 @@ const summary = object({
   /** For a receipt: what is still unpaid on these deliveries. */
   dueYen: totalYen,
 });
-export type DocumentPreview = Infer<typeof summary>;
 
 export const documentsApi = {
   list: route({
@@ -152,6 +151,14 @@ export const documentsApi = {
     summary: "Issue a document for some deliveries, or for a hunter and period",
     body: { ...request, ...issuing },
     reply: issued,
+  }),
+  previewSuccessor: route({
+    method: "POST",
+    path: "/documents/:id/supersede/preview",
+    asksOnly: true,
+    roles: STAFF,
+    summary: "The total that superseding would give. It stores nothing",
+    reply: { totalYen },
   }),
   supersede: route({
     method: "POST",
@@ -234,6 +241,16 @@ export const documentRefusals = refusals({
     ja: "まだ支払いがありません。領収書と一緒に支払いを記録してください",
   },
   already_receipted: { status: 409, en: "This money is already on a receipt", ja: "この支払いの領収書は発行済みです" },
+  receipt_emptied: {
+    status: 409,
+    en: "After the correction no money is left on this receipt, so it cannot be issued anew. An administrator deletes it",
+    ja: "訂正により領収額が0円になったため、再発行できません。管理者がこの領収書を削除してください",
+  },
+  invoice_outdated: {
+    status: 409,
+    en: "Something on this invoice has been corrected. Confirm the one that replaces it",
+    ja: "この仕入明細書の内容に訂正がありました。再発行されたものをご確認ください",
+  },
   document_not_live: {
     status: 409,
     en: "This document has been superseded or deleted",

@@ -21,7 +21,7 @@ import {
   yen,
 } from "./core/shapes";
 
-export const receptionFields = object({
+const receptionFields = object({
   receivedAt: pastInstant,
   carcassGrams: grams,
   "tempNote?": text(500),

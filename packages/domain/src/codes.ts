@@ -2,7 +2,7 @@ import type { Parsed } from "./wording";
 
 /** Leaves out 0 O 1 I L, and the letters B S U Z that handwriting turns into 8 5 V 2. */
 const ALPHABET = "23456789ACDEFGHJKMNPQRTVWXY";
-export const CODE_LENGTH = 12;
+const CODE_LENGTH = 12;
 export const CODE_PATTERN = new RegExp(`^[${ALPHABET}]{${CODE_LENGTH}}$`);
 
 /** Two bytes a character keep the pick close to even. */

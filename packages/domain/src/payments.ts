@@ -22,40 +22,49 @@ export interface Allocation {
   yen: Yen;
 }
 
-/**
- * Says which money paid for which delivery. A payment goes first to those it names and then to the oldest that is
- * open; what is left over waits for the next. Both lists are oldest first.
- */
-export function allocate(charges: readonly Charge[], payments: readonly Paid[]) {
-  const due = new Map(charges.map(({ captureId, yen }) => [captureId, yen]));
-  const purses = payments.map(({ id, yen, captureIds }) => ({ id, captureIds, left: yen as number }));
-  const allocations: Allocation[] = [];
+interface Account {
+  /** Oldest first, as are the payments. */
+  charges: readonly Charge[];
+  payments: readonly Paid[];
+  /** What live receipts state. */
+  receipted: readonly Allocation[];
+}
 
-  function apply(purse: (typeof purses)[number], captureId: string) {
-    const open = due.get(captureId) ?? 0;
-    const yen = Math.min(open, purse.left);
+/**
+ * Says which money paid for which delivery. Money stays where its receipt says. The rest of a payment goes to those
+ * it names and then to the oldest that is open; what is left over waits for the next.
+ */
+export function allocate({ charges, payments, receipted }: Account) {
+  const due = new Map(charges.map(({ captureId, yen }) => [captureId, yen]));
+  const purses = new Map(payments.map(({ id, yen }) => [id, yen as number]));
+  const allocations = new Map<string, Allocation>();
+
+  function apply(paymentId: string, captureId: string, atMost = Number.POSITIVE_INFINITY) {
+    const [open, left] = [due.get(captureId) ?? 0, purses.get(paymentId) ?? 0];
+    const yen = Math.min(open, left, atMost);
     if (yen === 0) return;
-    purse.left -= yen;
+    purses.set(paymentId, left - yen);
     due.set(captureId, open - yen);
-    allocations.push({ paymentId: purse.id, captureId, yen });
+    const pair = paymentId + captureId;
+    allocations.set(pair, { paymentId, captureId, yen: yen + (allocations.get(pair)?.yen ?? 0) });
   }
 
-  for (const purse of purses) for (const captureId of purse.captureIds) apply(purse, captureId);
+  for (const { paymentId, captureId, yen } of receipted) apply(paymentId, captureId, yen);
+  for (const { id, captureIds } of payments) for (const captureId of captureIds) apply(id, captureId);
 
   let oldest = 0;
-  for (const purse of purses)
-    for (let charge = charges[oldest]; charge && purse.left > 0; charge = charges[oldest]) {
-      apply(purse, charge.captureId);
+  for (const { id } of payments)
+    for (let charge = charges[oldest]; charge && purses.get(id); charge = charges[oldest]) {
+      apply(id, charge.captureId);
       if (due.get(charge.captureId) === 0) oldest++;
     }
-  return { allocations, due };
+  return { allocations: [...allocations.values()], due };
 }
 
 /** The money for these deliveries that is on no live receipt yet. */
 export function unreceipted(
   allocations: readonly Allocation[],
-  receipted: readonly Allocation[],
-  payments: readonly Paid[],
+  { payments, receipted }: Account,
   captureIds: readonly string[],
 ) {
   const free = new Map(payments.map(({ id, yen }) => [id, yen as number]));

@@ -10,7 +10,7 @@ import postgres from "postgres";
 export const languageOf = ({ headers }: FastifyRequest): Language =>
   headers["accept-language"]?.startsWith("ja") ? "ja" : "en";
 
-export function invalidInput(fields: Record<string, Wording>) {
+function invalidInput(fields: Record<string, Wording>) {
   const listed = (language: Language) =>
     Object.entries(fields)
       .map(([path, problem]) => `${path || "body"}: ${problem[language]}`)

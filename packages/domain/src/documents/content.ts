@@ -88,8 +88,10 @@ function groupedBy<T>(items: readonly T[], keyOf: (item: T) => number): [number,
     .map((key) => [key, items.filter((item) => keyOf(item) === key)]);
 }
 
-const byRate = (deliveries: readonly Delivery[]) => groupedBy(deliveries, ({ taxPercent }) => taxPercent);
-const subtotalOf = (deliveries: readonly Delivery[]) => sum(deliveries.map(({ subtotalYen }) => subtotalYen));
+export type Taxable = Pick<Delivery, "receivedOn" | "subtotalYen" | "taxPercent">;
+
+const byRate = <T extends Taxable>(deliveries: readonly T[]) => groupedBy(deliveries, ({ taxPercent }) => taxPercent);
+const subtotalOf = (deliveries: readonly Taxable[]) => sum(deliveries.map(({ subtotalYen }) => subtotalYen));
 const ownTaxOf = (deliveries: readonly Delivery[]) => sum(deliveries.map(({ taxYen }) => taxYen));
 
 function receiptTotal(ratePercent: number, deliveries: Delivery[]) {
@@ -125,14 +127,13 @@ export const roundingsOf = (deliveries: readonly Delivery[]) =>
     .filter(({ yen }) => yen !== 0);
 
 /** Splits an invoice's tax by the share that the buyer may deduct. The parts add up to the tax of the invoice. */
-export function deductibleOf(deliveries: readonly Delivery[]): NonNullable<DocumentContent["deductible"]> {
-  const shareOf = ({ receivedOn }: Delivery) => deductiblePercentOn(receivedOn);
+export function deductibleOf(deliveries: readonly Taxable[]): NonNullable<DocumentContent["deductible"]> {
+  const shareOf = ({ receivedOn }: Taxable) => deductiblePercentOn(receivedOn);
   const taxFrom = (lowestShare: number) =>
     sum(
-      taxesOf(
-        "invoice",
-        deliveries.filter((each) => shareOf(each) >= lowestShare),
-      ).map(({ taxYen }) => taxYen),
+      byRate(deliveries.filter((each) => shareOf(each) >= lowestShare)).map(([ratePercent, group]) =>
+        percentOf(subtotalOf(group), ratePercent),
+      ),
     );
   return groupedBy(deliveries, shareOf)
     .reverse()

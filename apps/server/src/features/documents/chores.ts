@@ -7,7 +7,7 @@ export const confirmBySilence = ({ pool }: Services, now = new Date()) =>
     pool,
     (tx) => tx`
     update documents set confirmation = 'silence', confirmed_at = ${now}
-    where confirmation is null and state = 'live' and confirm_by < japan_day(${now})`,
+    where confirmation is null and state = 'live' and not outdated and confirm_by < japan_day(${now})`,
   );
 
 /** For uploads that never arrived, of documents that nobody has opened since. */

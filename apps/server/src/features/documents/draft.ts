@@ -29,7 +29,11 @@ function splitAtRegistration(deliveries: Delivery[], hunter: User) {
 }
 
 /** Works out what issuing would give. A preview runs this too, and rolls back any payment that it recorded. */
-export async function draftDocuments(tx: Transaction, request: DocumentRequest, statedPeriod?: Period | null) {
+export async function draftDocuments(
+  tx: Transaction,
+  request: DocumentRequest,
+  replaced?: { id: string; period: Period | null },
+) {
   const { type, periodFrom, periodTo } = request;
   await lockMoney(tx);
   const { hunterId, deliveries: gathered, allInvoiced, ungraded } = await gatherDeliveries(tx, request);
@@ -38,7 +42,8 @@ export async function draftDocuments(tx: Transaction, request: DocumentRequest, 
   if (type === "invoice" && !invoiceRegNo) throw documentRefusals.registration_missing();
   if (allInvoiced) throw documentRefusals.already_invoiced();
 
-  const receipt = type === "receipt" ? await moneyToReceipt(tx, hunterId, gathered, request.pay) : undefined;
+  const receipt =
+    type === "receipt" ? await moneyToReceipt(tx, hunterId, gathered, request.pay, replaced?.id) : undefined;
   const all = receipt?.deliveries ?? gathered;
   const issuedOn = japanDay(Date.now());
 
@@ -55,7 +60,7 @@ export async function draftDocuments(tx: Transaction, request: DocumentRequest, 
         taxes,
         number: null,
         supersedes: null,
-        period: statedPeriod ?? (periodFrom && periodTo ? { from: periodFrom, to: periodTo } : null),
+        period: replaced?.period ?? (periodFrom && periodTo ? { from: periodFrom, to: periodTo } : null),
         buyer: { name, address, phone, invoiceRegNo },
         seller: {
           name: hunter.displayName,
@@ -73,12 +78,11 @@ export async function draftDocuments(tx: Transaction, request: DocumentRequest, 
     });
 
   const dueYen = receipt?.dueYen ?? 0;
-  const whyEmpty = () =>
-    gathered.length === 0
-      ? documentRefusals.empty_period()
-      : dueYen > 0
-        ? documentRefusals.nothing_paid({ dueYen })
-        : documentRefusals.already_receipted();
+  function whyEmpty() {
+    if (gathered.length === 0) return documentRefusals.empty_period();
+    if (replaced) return documentRefusals.receipt_emptied();
+    return dueYen > 0 ? documentRefusals.nothing_paid({ dueYen }) : documentRefusals.already_receipted();
+  }
   return { hunterId, contents, receiptLines: receipt?.lines ?? [], dueYen, ungraded, whyEmpty };
 }
 

@@ -51,6 +51,12 @@ async function storeDocument(
   return { id: documentId, number };
 }
 
+/** Refuses a draft with nothing in it. */
+export function totalToIssue({ contents, whyEmpty }: Draft) {
+  if (contents.length === 0) throw whyEmpty();
+  return sum(contents.map(({ totalYen }) => totalYen));
+}
+
 /** Freezes the content and takes the numbers in the caller's transaction, so a failure leaves no gap. */
 export async function issueDraft(
   tx: Transaction,
@@ -58,8 +64,7 @@ export async function issueDraft(
   expectedTotalYen: Yen | undefined,
   replaced?: Document,
 ) {
-  if (draft.contents.length === 0) throw draft.whyEmpty();
-  requireTotal({ totalYen: sum(draft.contents.map(({ totalYen }) => totalYen)) }, expectedTotalYen);
+  requireTotal({ totalYen: totalToIssue(draft) }, expectedTotalYen);
   const stored = [];
   for (const content of draft.contents)
     stored.push(await storeDocument(tx, draft, content, replaced, stored.length === 0));

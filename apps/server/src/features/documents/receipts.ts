@@ -7,20 +7,30 @@ import { loadLedger } from "../payments/ledger";
 import { recordPayment } from "../payments/store";
 
 /** The money that a receipt for these deliveries would acknowledge, after recording the payment if one comes with it. */
-export async function moneyToReceipt(tx: Transaction, hunterId: string, all: Delivery[], pay: DocumentRequest["pay"]) {
+export async function moneyToReceipt(
+  tx: Transaction,
+  hunterId: string,
+  all: Delivery[],
+  pay: DocumentRequest["pay"],
+  replacedId?: string,
+) {
   const ids = all.map(({ captureId }) => captureId);
   let ledger = await loadLedger(tx, hunterId);
-  const { due } = allocate(ledger.charges, ledger.payments);
+  const { due } = allocate(ledger);
   const dueYen = sum(ids.map((id) => due.get(id) ?? 0));
   if (pay && dueYen > 0) {
     await recordPayment(tx, { ...pay, hunterId, yen: dueYen, captureIds: ids.filter((id) => due.get(id)) });
     ledger = await loadLedger(tx, hunterId);
   }
 
-  const receipted = await tx<
-    Allocation[]
-  >`select payment_id, capture_id, yen from receipt_lines where hunter_id = ${hunterId} and live`;
-  const lines = unreceipted(allocate(ledger.charges, ledger.payments).allocations, receipted, ledger.payments, ids);
+  // The money on a receipt that is being replaced stays with its deliveries, and is acknowledged again.
+  const carried = replacedId
+    ? await tx<
+        Allocation[]
+      >`select payment_id, capture_id, yen from receipt_lines where document_id = ${replacedId} order by 1, 2`
+    : [];
+  const { allocations } = allocate({ ...ledger, receipted: [...ledger.receipted, ...carried] });
+  const lines = unreceipted(allocations, ledger, ids);
   const yenWhere = (wanted: (line: Allocation) => boolean) => sum(lines.filter(wanted).map(({ yen }) => yen));
   return {
     dueYen,

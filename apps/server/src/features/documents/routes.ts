@@ -14,8 +14,9 @@ import { requireConfirmation } from "../captures/deletion";
 import { lockMoney } from "../payments/ledger";
 import { draftDocuments } from "./draft";
 import { fileKeyOf, pdfOf } from "./files";
-import { issueDraft } from "./issue";
+import { issueDraft, totalToIssue } from "./issue";
 import { documentJson, documentPageJson, loadDocument } from "./queries";
+import { draftSuccessor } from "./successor";
 
 const rehearse = (db: ActorDatabase, request: DocumentRequest) =>
   db.rehearsal(async (tx) => {
@@ -32,10 +33,6 @@ async function withFiles<Issued extends { id: string; others: { id: string }[] }
   if (!onDevice) for (const { id } of [issued, ...issued.others]) await fileKeyOf(services, id).catch(() => {});
   return issued;
 }
-
-/** The period of the document that is replaced, if its deliveries are all still in it. */
-const periodOf = ({ periodFrom: from, periodTo: to }: Document, days: string[]) =>
-  from && to && days.every((day) => from <= day && day <= to) ? { from, to } : null;
 
 export const documentRoutes = implement(documentsApi, {
   list: ({ query, db }) => db.read(documentPageJson(query)),
@@ -77,24 +74,12 @@ export const documentRoutes = implement(documentsApi, {
     return withFiles(services, issued, body.renderOnDevice);
   },
 
-  async supersede({ params: { id }, body, db, services }) {
+  previewSuccessor: ({ params, db }) =>
+    db.rehearsal(async (tx) => ({ totalYen: totalToIssue((await draftSuccessor(tx, params.id)).draft) })),
+
+  async supersede({ params, body, db, services }) {
     const issued = await db.transaction(async (tx) => {
-      await lockMoney(tx);
-      const replaced = await loadDocument(tx, id);
-      if (replaced.state !== "live") throw documentRefusals.document_not_live();
-      const { type, captureIds } = replaced;
-      // The animals are locked before the document, as a correction of one does.
-      const days = await tx<{ day: string }[]>`
-        select r.received_on as day from captures c join receptions r on r.capture_id = c.id where c.id = any(${captureIds}) order by c.id for share of c`;
-      await tx`update documents set state = 'superseded' where id = ${id}`;
-      const draft = await draftDocuments(
-        tx,
-        { type, captureIds },
-        periodOf(
-          replaced,
-          days.map(({ day }) => day),
-        ),
-      );
+      const { draft, replaced } = await draftSuccessor(tx, params.id);
       return issueDraft(tx, draft, body.expectedTotalYen, replaced);
     });
     return withFiles(services, issued, body.renderOnDevice);
@@ -117,10 +102,13 @@ export const documentRoutes = implement(documentsApi, {
 
   confirm: ({ params: { id }, db }) =>
     db.transaction(async (tx) => {
-      const { state } = found(
-        await tx<{ state: string }[]>`select state from documents where id = ${id} and type = 'invoice'`,
+      const { state, outdated } = found(
+        await tx<
+          Pick<Document, "state" | "outdated">[]
+        >`select state, outdated from documents where id = ${id} and type = 'invoice'`,
       );
       if (state !== "live") throw documentRefusals.document_not_live();
+      if (outdated) throw documentRefusals.invoice_outdated();
       await tx`update documents set confirmation = 'hunter', confirmed_at = now() where id = ${id} and confirmation is null`;
       return loadDocument(tx, id);
     }),

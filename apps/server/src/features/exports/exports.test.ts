@@ -1,5 +1,6 @@
 import { documentsApi } from "@game-meat/contract/documents";
 import { exportsApi, sheetRoutes } from "@game-meat/contract/exports";
+import { organizationApi } from "@game-meat/contract/organization";
 import { usersApi } from "@game-meat/contract/users";
 import { parse } from "csv-parse/sync";
 import { unzipSync } from "fflate";
@@ -35,6 +36,16 @@ test("the ledger carries tax and the deductible share, and a name is never a for
     登録番号: null,
     税込金額: 14_580,
   });
+});
+
+test("an invoice's lines add up to the deductible tax that it states", async ({ p }) => {
+  await p.admin.call(organizationApi.update, { body: { invoiceRegNo: "T1234567890123" } });
+  const graded = await Promise.all([1, 2, 3].map(() => p.graded({ parts: p.parts(4504, 1) })));
+  const invoice = await p.staff.call(documentsApi.issue, {
+    body: { type: "invoice", captureIds: graded.map(({ id }) => id) },
+  });
+  expect(textOf(await p.staff.call(documentsApi.pdf, { params: invoice }))).toContain("deduct 70%: ¥2,270");
+  expect((await csvOf(p, "purchases")).map((line) => line["Deductible tax"])).toEqual(["756", "757", "757"]);
 });
 
 test("the town's reports go by capture date, with mesh and no position", async ({ p }) => {

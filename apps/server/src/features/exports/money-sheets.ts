@@ -3,9 +3,11 @@ import type { Infer } from "@game-meat/contract/core/shapes";
 import { MEAT_USE_NAMES, type MeatUse, SPECIES_NAMES, type Species, speciesName } from "@game-meat/domain/animals";
 import type { Day, Period } from "@game-meat/domain/calendar";
 import { formatCode } from "@game-meat/domain/codes";
+import { deductibleOf, type Taxable } from "@game-meat/domain/documents/content";
 import { PAYMENT_METHOD_NAMES, type PaymentMethod } from "@game-meat/domain/payments";
 import { isRegisteredOn, type Registration } from "@game-meat/domain/registration";
 import { deductiblePercentOn, percentOf } from "@game-meat/domain/tax";
+import { sum } from "@game-meat/domain/units";
 import { sql } from "../../db/sql";
 import { analysisJson } from "../analysis/queries";
 import { deliveries } from "../history/totals";
@@ -25,7 +27,25 @@ interface LedgerLine extends Registration {
   taxPercent: number;
   subtotalYen: number;
   totalYen: number;
-  invoice: string | null;
+  invoice: { number: string; lastDay: Day } | null;
+}
+
+const taxOf = (line: LedgerLine) => line.totalYen - line.subtotalYen;
+const shareOf = (line: LedgerLine) => (isRegisteredOn(line, line.day) ? 100 : deductiblePercentOn(line.day));
+
+/** An invoice rounds its deductible tax once, so each of its lines gets what it adds to that. Lines come in date order. */
+function deductibleTaxes() {
+  const open = new Map<string, { lastDay: Day; lines: Taxable[]; yen: number }>();
+  return (line: LedgerLine) => {
+    const { invoice, day, subtotalYen, taxPercent } = line;
+    if (!invoice || isRegisteredOn(line, day)) return percentOf(taxOf(line), shareOf(line));
+    for (const [number, { lastDay }] of open) if (lastDay < day) open.delete(number);
+    const before = open.get(invoice.number) ?? { lines: [], yen: 0 };
+    const lines = [...before.lines, { receivedOn: day, subtotalYen, taxPercent }];
+    const yen = sum(deductibleOf(lines).map(({ deductibleYen }) => deductibleYen));
+    open.set(invoice.number, { lastDay: invoice.lastDay, lines, yen });
+    return yen - before.yen;
+  };
 }
 
 export function purchasesSheet({ db, language }: SheetContext, period: Period) {
@@ -37,15 +57,13 @@ export function purchasesSheet({ db, language }: SheetContext, period: Period) {
       u.registered_from as "registeredFrom", u.registered_to as "registeredTo", c.code, c.species, c.species_other as "speciesOther",
       k.name as rank, k.use, d.carcass_grams as "carcassGrams", d.purchased_grams as "purchasedGrams",
       d.tax_percent as "taxPercent", d.subtotal_yen as "subtotalYen", d.total_yen as "totalYen",
-      (select (select number from documents where id = i.document_id) from document_items i
-       where i.capture_id = d.capture_id and i.live and i.type = 'invoice') as invoice
+      (select json_build_object('number', (select number from documents where id = i.document_id), 'lastDay', i.last_day)
+       from document_items i where i.capture_id = d.capture_id and i.live and i.type = 'invoice') as invoice
     from ${deliveries(sql`received_on between ${from} and ${to}`)}
     join users u on u.id = d.hunter_id join captures c on c.id = d.capture_id join ranks k on k.id = d.rank_id
     order by d.received_on, d.count desc, c.captured_at`,
   );
 
-  const taxOf = (line: LedgerLine) => line.totalYen - line.subtotalYen;
-  const shareOf = (line: LedgerLine) => (isRegisteredOn(line, line.day) ? 100 : deductiblePercentOn(line.day));
   const rounding = { en: "Invoice rounding", ja: "端数調整" }[language];
   return sheetOf(language, lines, [
     ["Date", "取引日", ({ day }) => ({ day })],
@@ -62,8 +80,8 @@ export function purchasesSheet({ db, language }: SheetContext, period: Period) {
     ["Tax", "消費税額", taxOf],
     ["Total", "税込金額", ({ totalYen }) => totalYen],
     ["Deductible %", "控除割合 %", shareOf],
-    ["Deductible tax", "控除対象税額", (line) => percentOf(taxOf(line), shareOf(line))],
-    ["Invoice", "仕入明細書", ({ invoice }) => invoice],
+    ["Deductible tax", "控除対象税額", deductibleTaxes()],
+    ["Invoice", "仕入明細書", ({ invoice }) => invoice?.number ?? null],
   ]);
 }
 

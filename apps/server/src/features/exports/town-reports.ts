@@ -43,11 +43,7 @@ export interface ReportedCapture {
   carcassGrams: number | null;
 }
 
-export const reportedCaptures = (
-  { from, to }: Period,
-  condition: Fragment = sql`true`,
-  order = sql`c.captured_at`,
-) => sql`
+const reportedCaptures = ({ from, to }: Period, condition: Fragment = sql`true`, order = sql`c.captured_at`) => sql`
   select u.id as "hunterId", u.display_name as hunter, u.address, c.code, japan_day(c.captured_at) as "capturedOn", c.municipality,
     c.mesh_code as "meshCode", c.purpose, c.species, c.species_other as "speciesOther", c.sex, c.age_class as "ageClass", c.method,
     r.received_on as "receivedOn", r.carcass_grams as "carcassGrams"

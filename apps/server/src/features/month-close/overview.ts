@@ -16,14 +16,16 @@ export const transferFileJson = (condition: Fragment) =>
 
 type Row = Omit<MonthRow, "bankProblem"> & { account: BankAccount | null; paysLater: boolean };
 
-/** Payments go to the oldest deliveries, so what is due up to a day is a matter of sums, unless one names a later delivery. */
+/** Payments go to the oldest deliveries, so what is due up to a day is a matter of sums, unless one or its receipt names a later delivery. */
 function rowsJson(month: Month) {
   const { from, to } = monthPeriod(month);
   return jsonRows(sql`
     select ${personJson(sql`u.id`)} as hunter, not has_password(u.id) as "onPaper", ${accountJson(sql`u.id`)} as account,
       coalesce(m.deliveries, 0) as deliveries, coalesce(m.ungraded, 0) as ungraded, coalesce(m.uninvoiced, 0) as uninvoiced,
       coalesce(m.outdated, 0) as "outdatedInvoices", coalesce(t.yen, 0) as "totalYen",
-      greatest(coalesce(owed.yen, 0) - coalesce(paid.yen, 0), 0) as "dueYen", coalesce(paid.later, false) as "paysLater"
+      greatest(coalesce(owed.yen, 0) - coalesce(paid.yen, 0), 0) as "dueYen",
+      coalesce(paid.later, false)
+        or u.id in (select hunter_id from documents where last_day > ${to} and type = 'receipt' and state = 'live') as "paysLater"
     from users u
     left join (
       select r.hunter_id, count(*) as deliveries,

@@ -1,5 +1,5 @@
 import type { Day } from "@game-meat/domain/calendar";
-import { allocate, type Charge, type Paid, type PaymentMethod } from "@game-meat/domain/payments";
+import { type Allocation, allocate, type Charge, type Paid, type PaymentMethod } from "@game-meat/domain/payments";
 import { sum } from "@game-meat/domain/units";
 import { jsonRow, jsonRows, load } from "../../db/json";
 import { type Fragment, sql, type Transaction } from "../../db/sql";
@@ -8,6 +8,7 @@ import { type Fragment, sql, type Transaction } from "../../db/sql";
 export interface Ledger {
   charges: (Charge & { receivedOn: Day })[];
   payments: (Paid & { paidOn: Day; method: PaymentMethod })[];
+  receipted: Allocation[];
   roundingYen: number;
   awaitingTransferYen: number;
 }
@@ -25,6 +26,9 @@ export const ledgerJson = (hunterId: string) =>
       ${jsonRows(sql`
         select id, yen, capture_ids as "captureIds", paid_on as "paidOn", method
         from payments where hunter_id = ${hunterId} order by created_at, id`)} as payments,
+      ${jsonRows(sql`
+        select payment_id as "paymentId", capture_id as "captureId", yen
+        from receipt_lines where hunter_id = ${hunterId} and live order by payment_id, capture_id`)} as receipted,
       (select coalesce(sum(i.rounding_yen), 0) from ${roundings(hunterId)}) as "roundingYen",
       awaiting_transfer_yen(u.id) as "awaitingTransferYen"
     from users u where u.hunter_id = ${hunterId}`);
@@ -40,8 +44,9 @@ export const loadLedger = (tx: Transaction, hunterId: string) => load<Ledger>(tx
 /** Payments, documents and transfer files of one processor take turns, so that none is decided on a stale balance. */
 export const lockMoney = (tx: Transaction) => tx`select pg_advisory_xact_lock(hashtextextended(actor_org()::text, 0))`;
 
-export function balanceOf({ charges, payments, roundingYen, awaitingTransferYen }: Ledger) {
-  const { due } = allocate(charges, payments);
+export function balanceOf(ledger: Ledger) {
+  const { charges, payments, roundingYen, awaitingTransferYen } = ledger;
+  const { due } = allocate(ledger);
   const [owedYen, paidYen] = [sum(charges.map(({ yen }) => yen)), sum(payments.map(({ yen }) => yen))];
   const unpaid = charges
     .map(({ captureId, receivedOn }) => ({ captureId, receivedOn, dueYen: due.get(captureId) ?? 0 }))
