@@ -55,12 +55,13 @@ export function refusalOf(error: unknown, request?: FastifyRequest): Refusal | u
   if (OUTAGE_CODES.test(code)) return commonRefusals.service_unavailable();
 }
 
+export const isOutage = (error: unknown) => (refusalOf(error)?.definition.status ?? 0) > 500;
+
 /** An outage's message names a host or a disk. Any other may quote a record, coordinates included, and is left out. */
 export function forLog(error: unknown) {
   const { name, code, message } = error as FastifyError;
-  const isOutage = (refusalOf(error)?.definition.status ?? 0) > 500;
   const at = framesOf(error as Error).map(({ file, line, column }) => `${file}:${line}:${column}`);
-  return { kind: name, code, ...(isOutage ? { cause: message } : { at }) };
+  return { kind: name, code, ...(isOutage(error) ? { cause: message } : { at }) };
 }
 
 export function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply) {

@@ -20,7 +20,7 @@ export const captureRoutes = implement(capturesApi, {
     const hunterId = body.hunterId ?? (actor.role === "hunter" ? actor.userId : undefined);
     if (!hunterId) throw captureRefusals.unknown_hunter();
     const code = body.code ?? codeFromBytes(randomBytes(CODE_ENTROPY_BYTES));
-    return db.write([sql`insert into captures ${columns({ ...body, hunterId, code })}`], newCaptureJson(code));
+    return db.add(sql`insert into captures ${columns({ ...body, hunterId, code })}`, newCaptureJson(code));
   },
 
   update: ({ params: { id }, body, db }) =>
