@@ -1,5 +1,6 @@
 import { organizationApi } from "@game-meat/contract/organization";
-import { button, confirm, DESKTOP, expect, field, seen, test } from "./support/test";
+import { usersApi } from "@game-meat/contract/users";
+import { button, confirm, DESKTOP, expect, field, save, seen, test } from "./support/test";
 
 test("a form explains bad input, keeps its draft, and merges with somebody else's save", async ({ p, open }) => {
   const page = await open(p.admin, "/organization", DESKTOP);
@@ -29,4 +30,53 @@ test("a form explains bad input, keeps its draft, and merges with somebody else'
   await page.reload();
   await expect(field(page, "Registration number")).toHaveValue("T1234567890123");
   await expect(seen(page, "draft was restored")).toBeHidden();
+});
+
+test("the large keys go away while another kind of field is typed in", async ({ p, open }) => {
+  const page = await open(p.staff, `/captures/${(await p.registered()).id}/reception`);
+  await button(page, "Large keys").click();
+  for (const key of "40.5") await button(page, key).click();
+  await field(page, /^Temperature/)
+    .first()
+    .focus();
+  await expect(button(page, "Erase")).toBeHidden();
+  await field(page, "Carcass weight").focus();
+  await button(page, "Erase").click();
+  await expect(field(page, "Carcass weight")).toHaveValue("40.");
+});
+
+test("discarding the draft of a reception that a colleague has made opens its correction", async ({ p, open }) => {
+  const capture = await p.registered();
+  const page = await open(p.staff, `/captures/${capture.id}`);
+  await button(page, "Receive").click();
+  await field(page, "Carcass weight").fill("38");
+  await button(page, "Back").click();
+  await p.receive(capture);
+  await button(page, "Correct the reception").click();
+  await button(page, "Discard draft").click();
+  await confirm(page, "Discard draft");
+  await expect(field(page, "Carcass weight")).toHaveValue("40.0");
+});
+
+test("butchering starts from the server's weights, not from those last seen", async ({ p, open }) => {
+  const graded = await p.graded();
+  const page = await open(p.staff);
+  await page.routeWebSocket("**/api/live", (socket) => socket.close());
+  await page.goto(`/captures/${graded.id}`);
+  await expect(seen(page, "¥14,580")).toBeVisible();
+  await p.grade(graded, { parts: p.parts(3100, 4000) });
+  await button(page, /^(Butcher|Record butchering)/).click();
+  await expect(field(page, "Loin")).toHaveValue("3.1");
+});
+
+test("an optional date can be cleared", async ({ p, open }) => {
+  await p.admin.call(usersApi.update, {
+    params: p.hunter,
+    body: { invoiceRegNo: "T8700110005901", registeredTo: "2026-12-31" },
+  });
+  const page = await open(p.admin, `/people/${p.hunter.id}/edit`);
+  await button(page, "Clear").click();
+  await save(page);
+  await expect(seen(page, /^Saved$/)).toBeVisible();
+  expect((await p.admin.call(usersApi.get, { params: p.hunter })).registeredTo).toBeNull();
 });

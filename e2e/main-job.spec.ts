@@ -180,7 +180,7 @@ test("a request that hangs gives up after 15 seconds, and an edit after it becom
   await field(page, "Place name").fill("架空の谷");
   await save(page);
   await expect(seen(page, "Your earlier attempt was saved after all")).toBeVisible();
-  await confirm(page);
+  await confirm(page, "Correct the earlier one");
   await expect(seen(page, "Tap to enlarge")).toBeVisible();
   expect((await p.hunter.call(capturesApi.list)).items).toMatchObject([{ placeName: "架空の谷" }]);
 });

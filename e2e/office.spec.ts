@@ -82,6 +82,7 @@ test("a paid purchase is corrected, its documents superseded at once, and one de
   await save(admin);
   await expect(seen(admin, "A correction has outdated 2 documents.")).toBeInViewport();
   await button(admin, "Supersede").click();
+  await expect(seen(admin, "¥14,580 → ¥16,200")).toBeVisible();
   await expectAccessible(admin, "a confirmation");
   await confirm(admin);
   await expect(seen(admin, "Issued anew")).toBeVisible();

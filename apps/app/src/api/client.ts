@@ -1,22 +1,38 @@
 import type { InputOf, Route } from "@game-meat/contract/core/route";
 import { type Answer, ApiError, send } from "./http";
+import { serverAnswers } from "./online";
 import { refetchSoon } from "./refetch";
-import { tokenInsteadOf } from "./session";
+import { session, tokenInsteadOf } from "./session";
 
-/** Calls a route of the contract as the signed-in person. Repeating a write with its key can never save twice. */
-export async function call<R extends Route>(route: R, input: InputOf<R>, idempotencyKey?: string): Promise<Answer<R>> {
-  if (route.roles === "public") return send(route, input);
+async function sendSignedIn<R extends Route>(route: R, input: InputOf<R>, idempotencyKey?: string) {
   const sendWith = (token: string) =>
     send(route, input, {
       authorization: `Bearer ${token}`,
       ...(idempotencyKey && { "idempotency-key": idempotencyKey }),
     });
-
+  const askerId = session.get().user?.id;
   const token = await tokenInsteadOf();
-  const answer = await sendWith(token).catch(async (error) => {
-    if (error instanceof ApiError && error.status === 401) return sendWith(await tokenInsteadOf(token));
-    throw error;
+  return sendWith(token).catch(async (error) => {
+    if (!(error instanceof ApiError) || error.status !== 401 || session.get().user?.id !== askerId) throw error;
+    return sendWith(await tokenInsteadOf(token));
   });
-  if (route.method !== "GET" && !route.asksOnly) refetchSoon();
-  return answer;
+}
+
+/** Calls a route of the contract as the signed-in person. Repeating a write with its key can never save twice. */
+export async function call<R extends Route>(route: R, input: InputOf<R>, idempotencyKey?: string): Promise<Answer<R>> {
+  if (route.roles === "public") return send(route, input);
+  const writes = route.method !== "GET" && !route.asksOnly;
+  const askerId = session.get().user?.id;
+  try {
+    const answer = await sendSignedIn(route, input, idempotencyKey);
+    serverAnswers.set(true);
+    if (writes) refetchSoon();
+    return answer;
+  } catch (error) {
+    if (!writes && !route.download && error instanceof ApiError && error.passing) serverAnswers.set(false);
+    throw error;
+  } finally {
+    // On a shared tablet, a save that outlives its person never settles: its next step or retry would be the next one's.
+    if (writes && session.get().user?.id !== askerId) await new Promise(() => {});
+  }
 }

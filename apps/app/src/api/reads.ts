@@ -1,6 +1,6 @@
 import { type InputOf, type ReplyOf, type Route, urlOf } from "@game-meat/contract/core/route";
 import type { Page } from "@game-meat/contract/core/shapes";
-import { useMemo } from "react";
+import { useId, useMemo } from "react";
 import useSWR, { type SWRConfiguration } from "swr";
 import useSWRInfinite from "swr/infinite";
 import { call } from "./client";
@@ -32,9 +32,14 @@ function useCacheKey(route: Route, input: object | null) {
 /** What the server has refused, as after a delete, is no longer shown; what it merely could not send still is. */
 const stillTrue = <T>(data: T, error: ApiError | undefined) => (error && !error.passing ? undefined : data);
 
-/** Reads a route and keeps it fresh. A null input waits. */
-export function useRead<R extends Route>(route: R, input: InputOf<R> | null, options?: ReadOptions): Read<ReplyOf<R>> {
-  const key = useCacheKey(route, input);
+/** Reads a route and keeps it fresh. A null input waits. What a form starts from is read `uncached`, as it is taken only once. */
+export function useRead<R extends Route>(
+  route: R,
+  input: InputOf<R> | null,
+  { uncached, ...options }: ReadOptions & { uncached?: boolean } = {},
+): Read<ReplyOf<R>> {
+  const [shared, own] = [useCacheKey(route, input), useId()];
+  const key = uncached && shared ? shared + own : shared;
   const { data, error, mutate } = useSWR(key, () => call(route, input as InputOf<R>) as Promise<unknown>, {
     ...options,
     fallbackData: useMemo(() => keptRead<unknown>(key), [key]),

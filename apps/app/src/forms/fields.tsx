@@ -1,8 +1,12 @@
 import type { FieldValues } from "react-hook-form";
+import { commonText } from "../i18n/common-text";
+import { useText } from "../i18n/language";
 import { DateInput } from "../platform/date-input";
+import { Button } from "../ui/button";
 import { Checkbox } from "../ui/checkbox";
 import { Chips, type Choice } from "../ui/chips";
 import { Labelled } from "../ui/labelled";
+import { Row, Stack } from "../ui/layout";
 import { TextBox, type TextBoxProps } from "../ui/text-box";
 import { type FieldProps, useField } from "./use-field";
 
@@ -22,6 +26,7 @@ export function useTextInput<Values extends FieldValues>(
       ref: attach,
       value: value ?? "",
       onChangeText: change,
+      onFocus: () => field.form.lastFocused.set(field.name),
       invalid: error !== undefined,
       ...(!multiline && enter),
     },
@@ -81,16 +86,22 @@ export function DateField<Values extends FieldValues>({
   withTime,
   ...labels
 }: FieldProps<Values> & { withTime?: boolean }) {
+  const t = useText(commonText);
   const { value, error, change } = useField({ form, name });
   return (
     <Labelled {...labels} error={error}>
-      <DateInput
-        label={labels.label}
-        value={value ?? ""}
-        onChange={change}
-        withTime={withTime}
-        invalid={error !== undefined}
-      />
+      <Row gap="xs">
+        <Stack grow>
+          <DateInput
+            label={labels.label}
+            value={value ?? ""}
+            onChange={change}
+            withTime={withTime}
+            invalid={error !== undefined}
+          />
+        </Stack>
+        {labels.optional && value ? <Button kind="quiet" label={t.clear} onPress={() => change("")} /> : null}
+      </Row>
     </Labelled>
   );
 }

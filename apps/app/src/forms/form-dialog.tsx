@@ -5,6 +5,7 @@ import { useText } from "../i18n/language";
 import { useAsking } from "../ui/ask";
 import { Dialog } from "../ui/dialog";
 import { Stack } from "../ui/layout";
+import { Notice } from "../ui/notice";
 import { DraftNotice, SaveButton } from "./form-screen";
 import type { RecordForm } from "./use-record-form";
 
@@ -20,6 +21,7 @@ export function FormDialog<Values extends FieldValues>({ form, title, onClose, c
   const t = useText(commonText);
   const actions = (
     <Stack grow gap="sm">
+      {form.failure ? <Notice tone="danger" text={form.failure} /> : null}
       <SaveButton form={form} alternative={{ label: t.close, needsNetwork: false, onPress: onClose }} />
     </Stack>
   );

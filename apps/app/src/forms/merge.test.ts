@@ -14,3 +14,8 @@ test("where both changed or I cleared a field, mine is offered", () => {
   const theirs = { revision: 2, weights: { loin: "3.0", thigh: "4.0" } };
   expect(mergeEdits(base, mine, theirs).weights).toEqual({ loin: "2.6", thigh: "" });
 });
+
+test("a record that is edited as a list of one is merged field by field", () => {
+  const lot = (productName, expiresOn) => ({ lots: [{ productName, expiresOn }] });
+  expect(mergeEdits(lot("Lion", ""), lot("Loin", ""), lot("Lion", "2027-06-01"))).toEqual(lot("Loin", "2027-06-01"));
+});

@@ -49,6 +49,7 @@ export function useDraftedValues<Values extends FieldValues>(name: string | null
     restored,
     read,
     restart,
+    key: () => state.current.idempotencyKey,
     base: () => state.current.base,
     /** The key to send under, once it is safely on the device. */
     async beginSending() {

@@ -31,6 +31,7 @@ export function useField<Values extends FieldValues>(
       input.current = element;
     },
     change(value: unknown) {
+      if (form.saving) return;
       field.onChange(value);
       if (fieldState.error) form.clearError(name);
     },

@@ -9,7 +9,8 @@ import { online } from "../api/online";
 import { refetchNow } from "../api/refetch";
 import { commonText } from "../i18n/common-text";
 import { useLanguage } from "../i18n/language";
-import { ask, type SummaryRow } from "../ui/ask";
+import { createStore, type Store } from "../store";
+import { ask, type Question, type SummaryRow } from "../ui/ask";
 import { hideToast, toastError, toastFailure, toastSuccess } from "../ui/toast";
 import { checkRequest, loadValidator, type Take } from "./check-request";
 import { mergeEdits, same } from "./merge";
@@ -33,6 +34,10 @@ interface Review<R extends Route> {
   input?: InputOf<R>;
 }
 
+interface Reconfirmation extends Pick<Question, "confirmLabel" | "alternative"> {
+  annotate?(rows: SummaryRow[]): SummaryRow[];
+}
+
 export interface RecordFormOptions<Values, R extends Route> {
   route: R;
   /** Names the draft, per record: `reception ${id}`. Null for a form that holds a password. */
@@ -46,9 +51,12 @@ export interface RecordFormOptions<Values, R extends Route> {
   send?(input: InputOf<R>, idempotencyKey: string, values: Values): Promise<Answer<R>>;
   /** For a POST: applies edited values to the record that an attempt with a lost reply turns out to have made. */
   correctSaved?(saved: Answer<R>, input: InputOf<R>, idempotencyKey: string): Promise<Answer<R>>;
+  /** There can be no second such record, so those edited values can only be a correction. */
+  onlyOne?: boolean;
   /** The toast; null for none. */
   savedMessage?: string | null;
   onSaved?(answer: Answer<R>): unknown;
+  onDiscarded?(values: Values): unknown;
 }
 
 export interface RecordForm<Values extends FieldValues> {
@@ -59,13 +67,17 @@ export interface RecordForm<Values extends FieldValues> {
   submit(): Promise<void>;
   /** Keeps the draft even if nothing was changed. */
   keepDraft(): Promise<unknown>;
+  /** While it is set the fields take no edits, which the save would not carry. */
   saving: boolean;
   /** A refusal that belongs to no field on screen. */
   problem: string | undefined;
+  /** Why the last save got no answer. A toast tells of it too, which a dialog would cover. */
+  failure: string | undefined;
   /** Set while the values are from an earlier visit. */
   discardDraft: (() => void) | undefined;
   /** Each field on screen, with the way to focus it, in the order that they appeared. */
   fields: Map<string, (() => void) | undefined>;
+  lastFocused: Store<string | undefined>;
 }
 
 /** Takes a form from typed text to a saved record: draft, checks, confirmation, retries and conflicts. */
@@ -78,6 +90,8 @@ export function useRecordForm<Values extends FieldValues, R extends Route>(
   const drafted = useDraftedValues(options.draft, options.initial);
   const [fields] = useState<RecordForm<Values>["fields"]>(() => new Map());
   const [problem, setProblem] = useState<string>();
+  const [failure, setFailure] = useState<string>();
+  const [lastFocused] = useState(() => createStore<string | undefined>(undefined));
   const [saving, setSaving] = useState(false);
   const busy = useRef(false);
 
@@ -93,8 +107,13 @@ export function useRecordForm<Values extends FieldValues, R extends Route>(
     toastError(t.checkFields);
   }
 
+  function offerRetry(error: ApiError, retry: () => unknown) {
+    setFailure(error.message);
+    toastFailure(error, retry);
+  }
+
   /** Checks the values and has them confirmed. Undefined if either fails. */
-  async function prepare(notice?: string, annotate = (rows: SummaryRow[]) => rows) {
+  async function prepare(notice?: string, { annotate = (rows) => rows, ...answers }: Reconfirmation = {}) {
     const { route, request, confirm } = latest.current;
     const values = drafted.read();
     const { input, unreadable, misshapen } = await checkRequest(route, (take) => request(values, take), checksShape);
@@ -116,6 +135,7 @@ export function useRecordForm<Values extends FieldValues, R extends Route>(
       title: confirm.title,
       confirmLabel: confirm.label,
       rows: [...annotate(rows), ...(review.rows ?? [])],
+      ...answers,
     };
     return (await ask({ ...question, warnings: [notice, ...(review.warnings ?? [])] }))
       ? (review.input ?? input)
@@ -134,7 +154,7 @@ export function useRecordForm<Values extends FieldValues, R extends Route>(
     } catch (error) {
       if (!(error instanceof ApiError) || !error.passing) return recover(error);
       // Edited since, the values need confirming again.
-      return toastFailure(error, () =>
+      return offerRetry(error, () =>
         run(async () => (same(values, drafted.read()) ? save(input, send) : save(await prepare()))),
       );
     }
@@ -153,20 +173,28 @@ export function useRecordForm<Values extends FieldValues, R extends Route>(
     const { initial: theirs, route, confirm, correctSaved } = latest.current;
     if (code === "total_changed") return save(await prepare(message));
 
-    if (code === "stale_revision") {
+    // An attempt whose reply was lost accounts for one revision.
+    if (code === "stale_revision" || theirs.revision > (base.revision ?? 0) + 1) {
       await drafted.restart(theirs, mergeEdits(base, mine, theirs));
       const summary = confirm?.summary ?? (() => []);
-      return save(
-        await prepare(t.conflict, (rows) => withBothValues(rows, summary(theirs), summary(mine), t.bothValues)),
-      );
+      const annotate = (rows: SummaryRow[]) => withBothValues(rows, summary(theirs), summary(mine), t.bothValues);
+      return save(await prepare(t.conflict, { annotate }));
     }
-    if (correctSaved) {
-      const key = uuid();
-      return save(await prepare(t.alreadySaved), (input) => correctSaved(details.saved as Answer<R>, input, key));
-    }
+    if (correctSaved) return correctOrAdd((input, key) => correctSaved(details.saved as Answer<R>, input, key));
     // With nothing to correct, a POST is a record of its own, such as a new price version.
     await drafted.restart(theirs, { ...mine, revision: theirs.revision });
     return save(await prepare(route.method === "POST" ? message : t.alreadySaved));
+  }
+
+  /** A draft can wait a week for the next payment to be typed over it, so only its author knows which is meant. */
+  async function correctOrAdd(correct: (input: InputOf<R>, key: string) => Promise<Answer<R>>) {
+    const [{ onlyOne }, key] = [latest.current, uuid()];
+    const alternative = { label: t.addAnother, onChosen: () => void drafted.restart(drafted.base(), drafted.read()) };
+    const spentKey = drafted.key();
+    const input = await (onlyOne
+      ? prepare(t.alreadySaved)
+      : prepare(t.correctOrAdd, { confirmLabel: t.correctEarlier, alternative }));
+    return drafted.key() === spentKey ? save(input, (confirmed) => correct(confirmed, key)) : save(input);
   }
 
   async function run(attempt: () => Promise<void>) {
@@ -174,12 +202,13 @@ export function useRecordForm<Values extends FieldValues, R extends Route>(
     busy.current = true;
     hideToast();
     setProblem(undefined);
+    setFailure(undefined);
     drafted.form.clearErrors();
     try {
       await attempt();
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      if (error.passing) toastFailure(error, submit);
+      if (error.passing) offerRetry(error, submit);
       else showProblems(error.fields, error.message);
     } finally {
       busy.current = false;
@@ -190,20 +219,22 @@ export function useRecordForm<Values extends FieldValues, R extends Route>(
   const submit = (): Promise<void> => run(async () => save(await prepare()));
 
   async function discardDraft() {
-    if (await ask({ title: t.discardQuestion, confirmLabel: t.discardDraft, destructive: true }))
-      await drafted.restart(latest.current.initial);
+    if (!(await ask({ title: t.discardQuestion, confirmLabel: t.discardDraft, destructive: true }))) return;
+    await Promise.all([latest.current.onDiscarded?.(drafted.read()), drafted.restart(latest.current.initial)]);
   }
 
   const { control, setValue, clearErrors: clearError } = drafted.form;
   return {
     control,
-    setValue,
+    setValue: saving ? () => {} : setValue,
     clearError,
     values: drafted.values,
     submit,
     keepDraft: drafted.beginSending,
     saving,
     problem,
+    failure,
+    lastFocused,
     fields,
     discardDraft: drafted.restored ? discardDraft : undefined,
   };

@@ -30,16 +30,23 @@ export function useWeightKeys<Values extends FieldValues>(form: RecordForm<Value
   const styles = useStyles();
   const colors = useColors();
   const on = largeKeys.use();
+  const focused = form.lastFocused.use();
+  // While another kind of field is being typed in there is none, and the keys go away.
+  const active = focused === undefined || !form.fields.has(focused) ? names[0] : names.find((name) => name === focused);
   // Like a selected field, a weight that was just moved to is replaced by the first key.
-  const [cursor, setCursor] = useState<{ name?: Path<Values>; typed?: string }>({});
-  const active = names.find((name) => name === cursor.name) ?? names[0];
+  const [typedSoFar, setTypedSoFar] = useState("");
 
   function press(key: string) {
     if (!active) return;
-    const typed = key === "erase" ? String(get(form.values, active, "")).slice(0, -1) : (cursor.typed ?? "") + key;
-    setCursor({ name: active, typed });
+    const typed = key === "erase" ? String(get(form.values, active, "")).slice(0, -1) : typedSoFar + key;
+    setTypedSoFar(typed);
     form.setValue(active, typed as never);
     form.clearError(active);
+  }
+
+  function moveTo(name: string | undefined) {
+    form.lastFocused.set(name);
+    setTypedSoFar("");
   }
 
   const next = () => form.fields.get(names[(names.indexOf(active as Path<Values>) + 1) % names.length] ?? "")?.();
@@ -51,16 +58,19 @@ export function useWeightKeys<Values extends FieldValues>(form: RecordForm<Value
         icon={on ? Keyboard : Grid}
         iconOnly
         label={on ? t.usual : t.large}
-        onPress={() => largeKeys.set(!on)}
+        onPress={() => {
+          moveTo(active);
+          largeKeys.set(!on);
+        }}
       />
     ),
     fieldProps: (name: Path<Values>) =>
       on && {
         inputMode: "none" as const,
-        onFocus: () => setCursor({ name }),
+        onFocus: () => moveTo(name),
         style: name === active && { borderWidth: 3, borderColor: colors.forest },
       },
-    keys: on && (
+    keys: on && active !== undefined && (
       <Row gap="xs" style={styles.pad}>
         <Stack gap="xs" style={styles.digits}>
           {ROWS.map((row) => (

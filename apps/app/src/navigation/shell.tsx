@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useSession } from "../api/session";
 import { OfflineBanner } from "../ui/offline-banner";
@@ -16,13 +16,14 @@ export function Shell({ trail, children }: { trail: string[]; children: ReactNod
   const onTab = user && tabsFor(user.role).some(({ name }) => name === current);
   return (
     <SafeAreaView style={{ flex: 1, backgroundColor: useColors().paper }}>
-      <View style={{ flex: 1, flexDirection: "row" }}>
+      {/* It measures itself against its parent, which must therefore start at the top of the window. */}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, flexDirection: "row" }}>
         {user && wide && <Sidebar key={user.id} user={user} trail={trail} />}
         <View role="main" style={{ flex: 1 }}>
           <OfflineBanner />
           {children}
         </View>
-      </View>
+      </KeyboardAvoidingView>
       {onTab && !wide && <TabBar key={user.id} role={user.role} current={current} />}
     </SafeAreaView>
   );

@@ -20,19 +20,21 @@ export const goTo = <Name extends ScreenName>(...[name, params]: Destination<Nam
 
 export function useNavigate() {
   const navigation = useNavigation();
-  return useMemo(
-    () => ({
+  return useMemo(() => {
+    // A slow save can end after its screen was left, and must not then move the one in view.
+    const ifInView = (move: () => void) => void (navigation.isFocused() && move());
+    return {
       go: goTo,
       /** Takes this screen's place, as a record does its form's, so that Back skips the form. */
       replace: <Name extends ScreenName>(...[name, params]: Destination<Name>) =>
-        navigation.dispatch(StackActions.replace(name, params)),
+        ifInView(() => navigation.dispatch(StackActions.replace(name, params))),
       /** Goes back to a screen if it is behind this one, and otherwise takes this one's place. */
       returnTo: <Name extends ScreenName>(...[name, params]: Destination<Name>) =>
-        navigation.dispatch(StackActions.popTo(name, params)),
-      back: () => (navigation.canGoBack() ? navigation.goBack() : goHome()),
+        ifInView(() => navigation.dispatch(StackActions.popTo(name, params))),
+      back: () => ifInView(() => (navigation.canGoBack() ? navigation.goBack() : goHome())),
+      startAt: (name: ScreenName) => ifInView(() => openFromMenu(name)),
       /** Changes this screen's own query, such as a filter. */
       setParams: (params: object) => navigation.dispatch(CommonActions.setParams(params)),
-    }),
-    [navigation],
-  );
+    };
+  }, [navigation]);
 }

@@ -30,6 +30,8 @@ export interface Question {
   rows?: SummaryRow[];
   warnings?: (string | false | undefined)[];
   confirmLabel?: string;
+  /** A second way to confirm. */
+  alternative?: { label: string; onChosen(): void };
   destructive?: boolean;
   /** A code or number that must be typed first. */
   typeToConfirm?: string;
@@ -75,6 +77,7 @@ function QuestionDialog({ question, settle }: Asked) {
     rows = [],
     warnings = [],
     confirmLabel,
+    alternative,
     typeToConfirm,
     destructive = !!typeToConfirm,
     notice,
@@ -92,6 +95,17 @@ function QuestionDialog({ question, settle }: Asked) {
   const actions = (
     <>
       <Button kind="outlined" label={notice ? t.close : t.cancel} onPress={dismissQuestion} />
+      {alternative && (
+        <Button
+          grow
+          kind="outlined"
+          label={alternative.label}
+          onPress={() => {
+            alternative.onChosen();
+            confirm();
+          }}
+        />
+      )}
       {!notice && (
         <Button
           grow

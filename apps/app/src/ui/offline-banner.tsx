@@ -1,6 +1,7 @@
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useEffect } from "react";
-import { online, useOnline } from "../api/online";
+import { online, serverAnswers, useOnline } from "../api/online";
+import { useSession } from "../api/session";
 import { commonText } from "../i18n/common-text";
 import { useText } from "../i18n/language";
 import { Notice } from "./notice";
@@ -15,5 +16,7 @@ export function OfflineBanner() {
       before = online.get();
     });
   }, [t]);
-  return useOnline() ? null : <Notice tone="warning" icon={WifiOff} text={t.offline} />;
+  const [connected, answered, { user }] = [useOnline(), serverAnswers.use(), useSession()];
+  if (connected && (answered || !user)) return null;
+  return <Notice tone="warning" icon={WifiOff} text={connected ? t.mayBeOld : t.offline} />;
 }

@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { FlatList } from "react-native";
 import type { Pages } from "../api/reads";
-import { commonText } from "../i18n/common-text";
-import { useText } from "../i18n/language";
-import { Button } from "./button";
+import { ShowMore } from "./show-more";
 import { Pending } from "./states";
 import { space } from "./theme";
 
@@ -22,8 +20,7 @@ export function PagedList<Item extends { id: string | number }>({
   empty,
   header,
 }: PagedListProps<Item>) {
-  const t = useText(commonText);
-  const { data, loadMore, loadingMore } = pages;
+  const { data, loadMore } = pages;
   return (
     <FlatList
       data={data}
@@ -36,9 +33,7 @@ export function PagedList<Item extends { id: string | number }>({
       contentContainerStyle={{ paddingBottom: space.xl }}
       ListHeaderComponent={header}
       ListEmptyComponent={data ? empty : <Pending read={pages} />}
-      ListFooterComponent={
-        loadMore ? <Button kind="quiet" label={t.showMore} busy={loadingMore} onPress={loadMore} /> : null
-      }
+      ListFooterComponent={<ShowMore pages={pages} />}
     />
   );
 }

@@ -1,6 +1,6 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { createContext, type ReactNode, useContext, useEffect, useRef } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import type { Read } from "../api/reads";
 import { commonText } from "../i18n/common-text";
 import { useText } from "../i18n/language";
@@ -48,7 +48,7 @@ export function Screen({ title, actions, footer, wide, scroll = true, news, chil
   const scroller = useTopOnNews(news);
   const column = [styles.column, { maxWidth: wide ? 1400 : 760, paddingHorizontal: desktop ? space.xl : space.lg }];
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <View style={styles.screen}>
       <Row gap="xs" style={[column, styles.header, desktop && styles.desktopHeader]}>
         {frame.goBack && (
           <View style={styles.back}>
@@ -84,7 +84,7 @@ export function Screen({ title, actions, footer, wide, scroll = true, news, chil
           </Stack>
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

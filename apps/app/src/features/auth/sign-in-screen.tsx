@@ -23,12 +23,14 @@ const text = defineText({
     signIn: "Sign in",
     apply: "Apply as a new processor",
     invited: "I have an invite code",
+    guide: "Guide",
   },
   ja: {
     login: "ログインIDまたはメールアドレス",
     signIn: "ログイン",
     apply: "処理施設の方：利用を申し込む",
     invited: "招待コードをお持ちの方",
+    guide: "使い方",
   },
 });
 
@@ -66,6 +68,7 @@ function SignInForm({ changeServer }: { changeServer: ReactNode }) {
       <SaveButton form={form} saveLabel={t.signIn} />
       <Stack gap="none">
         <Button kind="quiet" label={t.invited} onPress={() => goTo("InviteCode")} />
+        <Button kind="quiet" label={t.guide} onPress={() => goTo("Guide")} />
         <Button kind="quiet" label={t.apply} onPress={() => goTo("Apply")} />
         {changeServer}
       </Stack>

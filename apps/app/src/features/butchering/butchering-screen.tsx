@@ -150,7 +150,7 @@ function ButcheringForm({
 export default function ButcheringScreen({ id }: Params<"Butchering">) {
   const language = useLanguage();
   return (
-    <LoadedScreen read={together(useCapture(id), useRead(pricesApi.list, {}))}>
+    <LoadedScreen read={together(useCapture(id, { uncached: true }), useRead(pricesApi.list, {}))}>
       {([capture, { partTypes }]) =>
         capture.purchase ? (
           <ButcheringForm capture={capture} purchase={capture.purchase} partTypes={partTypes} />

@@ -8,7 +8,7 @@ import { goHome, useNavigate } from "../../navigation/use-navigate";
 import { Button } from "../../ui/button";
 import { CaptureFields } from "./capture-fields";
 import { captureBody, captureRows, newCaptureValues } from "./capture-values";
-import { correctCapture, createCapture } from "./save-capture";
+import { correctCapture, createCapture, forgetPhotos } from "./save-capture";
 
 const text = defineText({
   en: { confirm: "Save this capture?", keep: "Keep as a draft" },
@@ -36,6 +36,7 @@ export function NewCaptureForm({ draft, habits, hunter }: NewCaptureFormProps) {
     confirm: { title: t.confirm, summary: (values) => captureRows(values, language) },
     send: ({ body }, key) => createCapture(body, key),
     correctSaved: ({ id }, { body }, key) => correctCapture(id, body, key),
+    onDiscarded: ({ photoIds }) => forgetPhotos(photoIds),
     onSaved: ({ id }) => replace(hunter ? "Reception" : "Capture", { id }),
   });
   return (

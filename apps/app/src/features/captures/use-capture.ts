@@ -1,7 +1,8 @@
 import { capturesApi } from "@game-meat/contract/captures";
 import { useRead } from "../../api/reads";
 
-export const useCapture = (id: string | undefined) => useRead(capturesApi.get, id ? { params: { id } } : null);
+export const useCapture = (id: string | undefined, options?: { uncached: boolean }) =>
+  useRead(capturesApi.get, id ? { params: { id } } : null, options);
 
 /** The home screen reads these too, so they are on the device when a hunter arrives at the plant with no signal. */
 export function useUndelivered(wanted = true) {

@@ -28,7 +28,7 @@ import { Notice } from "../../ui/notice";
 import { FactRow, ListRow } from "../../ui/rows";
 import { LoadedScreen, Screen } from "../../ui/screen";
 import { DocumentBadge, daysOf, taxRows } from "./document-row";
-import { renderOnDevice, uploadRendered } from "./render-on-device";
+import { supersede } from "./supersede";
 import { documentText } from "./text";
 
 const text = defineText({
@@ -38,7 +38,6 @@ const text = defineText({
     download: "Download",
     print: "Print",
     mail: "E-mail",
-    supersedeEffect: "A new document with today's figures replaces this one. Both are kept.",
     outdatedBecause: "Something that this document states was corrected after it was issued.",
     replaces: (number: string) => `Replaces ${number}`,
     replacedBy: (number: string) => `Replaced by ${number}`,
@@ -56,7 +55,6 @@ const text = defineText({
     download: "ダウンロード",
     print: "印刷する",
     mail: "メールで送る",
-    supersedeEffect: "現在の内容で新しい書類を発行し、この書類と差し替えます。どちらも保存されます。",
     outdatedBecause: "発行後に、この書類の内容に関わる訂正がありました。",
     replaces: (number) => `${number} の差し替え`,
     replacedBy: (number) => `${number} に差し替え済み`,
@@ -82,14 +80,10 @@ function DocumentDetail({ document }: { document: Document & { fileUrl: string }
   const params = { id };
   const live = state === "live";
 
-  const showSuccessor = (issued: Parameters<typeof uploadRendered>[0]) =>
-    uploadRendered(issued).then(() => goTo("Document", { id: issued.id }));
-  const supersede = () =>
-    perform(
-      documentsApi.supersede,
-      { params, body: { renderOnDevice } },
-      { confirm: { title: t.supersede, message: t.supersedeEffect }, doneMessage: t.reissued, onDone: showSuccessor },
-    );
+  async function reissue() {
+    const [successor] = await supersede([document]);
+    if (successor) goTo("Document", { id: successor.id });
+  }
   const confirm = () =>
     perform(
       documentsApi.confirm,
@@ -127,7 +121,7 @@ function DocumentDetail({ document }: { document: Document & { fileUrl: string }
         <Notice
           tone="warning"
           text={t.outdatedBecause}
-          action={may.supersede ? { label: t.supersede, onPress: supersede, needsNetwork: true } : undefined}
+          action={may.supersede ? { label: t.supersede, onPress: reissue, needsNetwork: true } : undefined}
         />
       )}
       {live && !outdated && may.confirm && confirmBy && !confirmation ? (
@@ -175,7 +169,7 @@ function DocumentDetail({ document }: { document: Document & { fileUrl: string }
             onPress={() => goTo("Document", { id: supersededBy.id })}
           />
         )}
-        {live && !outdated && may.supersede && <ListRow icon={RefreshCw} title={t.supersede} onPress={supersede} />}
+        {live && !outdated && may.supersede && <ListRow icon={RefreshCw} title={t.supersede} onPress={reissue} />}
         {may.readLog && (
           <ListRow icon={History} title={t.changeLog} onPress={() => goTo("ChangeLog", { recordId: id })} />
         )}

@@ -2,7 +2,7 @@ import { ROLE_NAMES, type Role } from "@game-meat/domain/roles";
 import { useState } from "react";
 import { Image } from "react-native";
 import { useOnline } from "../../api/online";
-import { useUser } from "../../api/session";
+import { useSession } from "../../api/session";
 import { defineText, useLanguage, useText } from "../../i18n/language";
 import { serverAddress } from "../../platform/server-address";
 import { Chips, choicesOf } from "../../ui/chips";
@@ -49,8 +49,8 @@ function TopicSection({ topic, desktop }: { topic: Topic; desktop: boolean }) {
 }
 
 export default function GuideScreen() {
-  const [t, language, { role }] = [useText(text), useLanguage(), useUser()];
-  const [reader, setReader] = useState(role);
+  const [t, language, role] = [useText(text), useLanguage(), useSession().user?.role];
+  const [reader, setReader] = useState(role ?? "hunter");
   return (
     <Screen>
       {role !== "hunter" && (

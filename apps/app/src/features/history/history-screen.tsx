@@ -17,12 +17,12 @@ import { defineText, useLanguage, useText } from "../../i18n/language";
 import type { Params } from "../../navigation/screens";
 import { goTo, useNavigate } from "../../navigation/use-navigate";
 import { BarChart } from "../../ui/bar-chart";
-import { Button } from "../../ui/button";
 import { Chips } from "../../ui/chips";
 import { Disclosure } from "../../ui/disclosure";
 import { Section, Stack } from "../../ui/layout";
 import { FactRow, ListRow } from "../../ui/rows";
 import { Screen } from "../../ui/screen";
+import { ShowMore } from "../../ui/show-more";
 import { Empty, Loaded } from "../../ui/states";
 import { captureText } from "../captures/text";
 import { usePerson } from "../users/person-select";
@@ -52,7 +52,7 @@ const text = defineText({
     totals: "合計（税込）",
     earlier: "それ以前",
     empty: "搬入の記録はまだありません",
-    emptyHint: "処理施設が受入すると、ここに表示されます。",
+    emptyHint: "処理施設が受け入れると、ここに表示されます。",
     counts: (count, kg) => `${count}頭 · 買取重量 ${kg}`,
     deliveries: (period) => `${period}の搬入`,
     ungraded: "格付け前",
@@ -101,7 +101,7 @@ function PeriodDetail({
             ))
           }
         </Loaded>
-        {pages.loadMore && <Button kind="quiet" label={t.showMore} busy={pages.loadingMore} onPress={pages.loadMore} />}
+        <ShowMore pages={pages} />
         {totals.roundingYen !== 0 && <FactRow label={t.rounding} value={formatYen(totals.roundingYen)} />}
         <FactRow total label={t.total} value={formatYen(totals.totalYen)} />
         <ListRow

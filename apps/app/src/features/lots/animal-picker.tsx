@@ -12,6 +12,7 @@ import { Stack } from "../../ui/layout";
 import { Notice } from "../../ui/notice";
 import { ListRow } from "../../ui/rows";
 import { useSearchBox } from "../../ui/search-box";
+import { ShowMore } from "../../ui/show-more";
 import { Empty, Loaded } from "../../ui/states";
 import { CodeEntry } from "../receptions/code-entry";
 import { lookUp } from "../receptions/look-up";
@@ -95,7 +96,7 @@ export function AnimalPicker({
               )
             }
           </Loaded>
-          {pages.loadMore && <Button kind="quiet" label={t.showMore} onPress={pages.loadMore} />}
+          <ShowMore pages={pages} />
         </Stack>
       )}
     </Dialog>

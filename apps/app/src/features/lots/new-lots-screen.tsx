@@ -82,7 +82,7 @@ function NewLotsForm({ first }: { first?: Capture }) {
 }
 
 const FromAnimal = ({ id }: { id: string }) => (
-  <LoadedScreen read={useCapture(id)}>{(first) => <NewLotsForm first={first} />}</LoadedScreen>
+  <LoadedScreen read={useCapture(id, { uncached: true })}>{(first) => <NewLotsForm first={first} />}</LoadedScreen>
 );
 
 export default function NewLotsScreen({ captureId }: Params<"NewLot">) {

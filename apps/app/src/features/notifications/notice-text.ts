@@ -20,7 +20,7 @@ export const noticeText = defineText<Record<NoticeKind, (facts: Notification["fa
     priced: ({ totalYen }) => `買取金額は ${yen(totalYen)} です`,
     priceChanged: ({ previousTotalYen, totalYen }) =>
       `買取金額が変わりました：${yen(previousTotalYen)} → ${yen(totalYen)}`,
-    refused: ({ reason }) => `受入できませんでした：${reason}`,
+    refused: ({ reason }) => `受け入れできませんでした：${reason}`,
     documentIssued: ({ documentNumber }) => `書類 ${documentNumber} が発行されました`,
     receptionDeleted: () => "受入が取り消されました",
     purchaseDeleted: ({ previousTotalYen }) => `${yen(previousTotalYen)} の買取が取り消されました`,

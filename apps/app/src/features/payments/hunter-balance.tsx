@@ -16,6 +16,7 @@ import { Section, Stack } from "../../ui/layout";
 import { Notice } from "../../ui/notice";
 import { FactRow, ListRow } from "../../ui/rows";
 import { LoadedScreen, Screen } from "../../ui/screen";
+import { ShowMore } from "../../ui/show-more";
 import { Loaded } from "../../ui/states";
 import { usePerson } from "../users/person-select";
 import { PaymentForm } from "./payment-form";
@@ -99,7 +100,7 @@ export function HunterBalance({ hunterId }: { hunterId: string }) {
             <Loaded read={payments}>
               {(items) => (items.length === 0 ? <ListRow title={t.none} /> : items.map(paymentRow))}
             </Loaded>
-            {payments.loadMore && <Button kind="quiet" label={t.showMore} onPress={payments.loadMore} />}
+            <ShowMore pages={payments} />
           </Section>
           {editing && (
             <PaymentForm

@@ -17,7 +17,7 @@ export const paymentText = defineText({
   },
   ja: {
     due: "未払額",
-    ahead: "前払い",
+    ahead: "過払い（繰越）",
     settled: "精算済み",
     yen: "金額",
     method: "支払方法",

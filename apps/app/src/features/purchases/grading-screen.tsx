@@ -11,7 +11,7 @@ import { useGoOn } from "../../forms/use-go-on";
 import { useWeightKeys } from "../../forms/weight-keys";
 import { useLanguage, useText } from "../../i18n/language";
 import type { Params } from "../../navigation/screens";
-import { openFromMenu, useNavigate } from "../../navigation/use-navigate";
+import { useNavigate } from "../../navigation/use-navigate";
 import { Section } from "../../ui/layout";
 import { Notice } from "../../ui/notice";
 import { RunningTotal } from "../../ui/running-total";
@@ -30,10 +30,10 @@ function GradingForm(context: GradingContext) {
   const { capture, own } = context;
   const t = { ...useText(captureText), ...useText(gradingText) };
   const language = useLanguage();
-  const { returnTo } = useNavigate();
+  const { returnTo, startAt } = useNavigate();
   const goOn = useGoOn(t.goOn);
   const { form, partTypes, terms, quote } = useGradingForm(context, () =>
-    goOn.wanted() ? openFromMenu("Scan") : returnTo("Capture", { id: capture.id }),
+    goOn.wanted() ? startAt("Scan") : returnTo("Capture", { id: capture.id }),
   );
   const { rankId, basis } = form.values;
 

@@ -15,10 +15,10 @@ const text = defineText({
     scanNext: "Scan next",
   },
   ja: {
-    receive: "受入する",
+    receive: "受け入れる",
     grade: "格付け・計量へ",
     butcher: "解体を記録",
-    makeLot: "加工ロットを作る",
+    makeLot: "ロットを作る",
     trace: "トレースを見る",
     scanNext: "次をスキャン",
   },

@@ -6,7 +6,7 @@ import { suggestsFever } from "@game-meat/domain/hygiene";
 import { formatYen, kgText, temperatureText } from "@game-meat/domain/units";
 import { useState } from "react";
 import { call } from "../../api/client";
-import { findDraft } from "../../forms/drafts";
+import { useDrafts } from "../../forms/drafts";
 import { useGoOn } from "../../forms/use-go-on";
 import { useRecordForm } from "../../forms/use-record-form";
 import { commonText } from "../../i18n/common-text";
@@ -29,10 +29,10 @@ const text = defineText({
     priceMoves: "This changes the price. The hunter will be notified.",
   },
   ja: {
-    confirm: (animal) => `${animal} を受入しますか？`,
-    receive: "受入する",
+    confirm: (animal) => `${animal} を受け入れますか？`,
+    receive: "受け入れる",
     fever: "この体温は発熱の疑いがあります。",
-    goOn: "受入して格付けへ",
+    goOn: "受け入れて格付けへ",
     priceMoves: "買取金額が変わります。捕獲者に通知されます。",
   },
 });
@@ -71,6 +71,7 @@ function NewReception({ capture }: { capture: Capture }) {
       }),
     },
     correctSaved: (saved, { body }, key) => correct(saved, body, key),
+    onlyOne: true,
     onSaved: () => (goOn.wanted() ? replace("Grading", { id }) : returnTo("Capture", { id })),
   });
   return <ReceptionFields capture={capture} form={form} saveLabel={t.receive} alternative={goOn.button(form)} />;
@@ -121,7 +122,8 @@ function CorrectReception({ capture, reception }: { capture: Capture; reception:
 function Reception({ capture }: { capture: Capture }) {
   // Once typed in, the first form stays: a reception that appears may be its own, saved with the reply lost.
   const { id, reception } = capture;
-  return reception && !findDraft(firstDraftOf(id)) ? (
+  const typedIn = useDrafts(firstDraftOf(id)).length > 0;
+  return reception && !typedIn ? (
     <CorrectReception capture={capture} reception={reception} />
   ) : (
     <NewReception capture={capture} />

@@ -24,7 +24,7 @@ function ForHunter({ hunterId }: { hunterId: string }) {
   const read = together(
     usePerson(hunterId),
     useRead(capturesApi.habits, { params: { id: hunterId } }),
-    useRead(capturesApi.list, { query: { hunterId, status: "registered" } }),
+    useRead(capturesApi.list, { query: { hunterId, status: "registered" } }, { uncached: true }),
   );
   const undelivered = read.data?.[2].items.filter(({ condition }) => !condition);
   // Once the form is up it stays, also when its own save adds to the list.

@@ -2,10 +2,10 @@ import { type User, usersApi } from "@game-meat/contract/users";
 import { usePages, useRead } from "../../api/reads";
 import { commonText } from "../../i18n/common-text";
 import { useText } from "../../i18n/language";
-import { Button } from "../../ui/button";
 import { Stack } from "../../ui/layout";
 import { useSearchBox } from "../../ui/search-box";
 import { Dropdown } from "../../ui/select";
+import { ShowMore } from "../../ui/show-more";
 import { Empty, Loaded } from "../../ui/states";
 import { PersonRow } from "./person-row";
 import { personText } from "./text";
@@ -29,7 +29,7 @@ export function PersonPicker({ group, onPick }: { group?: Group; onPick(person: 
           )
         }
       </Loaded>
-      {pages.loadMore && <Button kind="quiet" label={t.showMore} busy={pages.loadingMore} onPress={pages.loadMore} />}
+      <ShowMore pages={pages} />
     </Stack>
   );
 }
