@@ -61,7 +61,6 @@ export async function startProduct({ command = "serve", variables = {} } = {}) {
   const cli = (...args) => runCommand({ ...env, DATA_DIR: /^Data: (.*)$/m.exec(output)?.[1] ?? env.DATA_DIR }, ...args);
   return {
     url,
-    pid: server.pid,
     peakMb: () => peakMbOf(server.pid),
     cli,
     output: () => output,

@@ -1,13 +1,13 @@
-import { type ComponentType, lazy, Suspense, useMemo } from "react";
+import { type ComponentType, useMemo } from "react";
 import { useSession } from "../api/session";
 import SignInScreen from "../features/auth/sign-in-screen";
 import { CrashBoundary } from "../features/monitoring/crash-boundary";
 import { useLanguage } from "../i18n/language";
-import { Screen, ScreenFrame } from "../ui/screen";
-import { Loading } from "../ui/states";
+import { ScreenFrame } from "../ui/screen";
 import { useWide } from "../ui/theme";
 import type { ScreenDeclaration } from "./declare";
 import { menuFor } from "./menu";
+import { onDemand } from "./on-demand";
 import { screens } from "./screens";
 import { tabsFor } from "./tab-bar";
 import { useNavigate } from "./use-navigate";
@@ -16,7 +16,8 @@ import { useNavigate } from "./use-navigate";
 const components = new Map<ScreenDeclaration, ComponentType>([[screens.SignIn, SignInScreen]]);
 
 function componentOf(declaration: ScreenDeclaration) {
-  const component = components.get(declaration) ?? lazy(declaration.load as () => Promise<{ default: ComponentType }>);
+  const component =
+    components.get(declaration) ?? onDemand(declaration.load as () => Promise<{ default: ComponentType }>);
   components.set(declaration, component);
   return component;
 }
@@ -46,15 +47,7 @@ export function ScreenHost({ name, declaration, params }: ScreenHostProps) {
   return (
     <ScreenFrame value={frame}>
       <CrashBoundary>
-        <Suspense
-          fallback={
-            <Screen>
-              <Loading />
-            </Screen>
-          }
-        >
-          <Component key={shown.roles === "public" ? undefined : user?.id} {...params} />
-        </Suspense>
+        <Component key={shown.roles === "public" ? undefined : user?.id} {...params} />
       </CrashBoundary>
     </ScreenFrame>
   );

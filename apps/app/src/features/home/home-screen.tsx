@@ -1,8 +1,8 @@
-import { lazy } from "react";
 import { useUser } from "../../api/session";
+import { onDemand } from "../../navigation/on-demand";
 
-const HunterHome = lazy(() => import("../captures/hunter-home"));
-const StaffHome = lazy(() => import("../queues/staff-home"));
+const HunterHome = onDemand(() => import("../captures/hunter-home"));
+const StaffHome = onDemand(() => import("../queues/staff-home"));
 
 export default function HomeScreen() {
   return useUser().role === "hunter" ? <HunterHome /> : <StaffHome />;

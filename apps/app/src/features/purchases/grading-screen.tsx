@@ -3,7 +3,7 @@ import { type PartType, pricesApi } from "@game-meat/contract/prices";
 import { japanDay } from "@game-meat/domain/calendar";
 import { isRefused } from "@game-meat/domain/price";
 import { formatYen } from "@game-meat/domain/units";
-import { useDeferredValue } from "react";
+import { createContext, type ReactNode, useContext, useDeferredValue } from "react";
 import { together, useRead } from "../../api/reads";
 import { CheckField, ChoiceField } from "../../forms/fields";
 import { FormScreen } from "../../forms/form-screen";
@@ -25,6 +25,9 @@ import { AdjustmentFields } from "./adjustment-fields";
 import { PartWeightRow } from "./part-weight-row";
 import { gradingText } from "./text";
 import { explainRefusal, type GradingContext, useGradingForm } from "./use-grading-form";
+
+const Footer = createContext<ReactNode>(null);
+const LiveFooter = () => useContext(Footer);
 
 function GradingForm(context: GradingContext) {
   const { capture, own } = context;
@@ -65,9 +68,14 @@ function GradingForm(context: GradingContext) {
       <RunningTotal label={t.total} note={breakdown} figure={priced ? formatYen(priced.totalYen) : "—"} />
     </>
   );
-  // A key redraws its own box and the total at once. The rest follows when there is time.
-  const fields = useDeferredValue(
-    <>
+  // A key redraws its own box and the footer at once. The rest follows when there is time.
+  const screen = useDeferredValue(
+    <FormScreen
+      form={form}
+      actions={toggle}
+      footer={<LiveFooter />}
+      alternative={!capture.purchase && goOn.button(form)}
+    >
       <AnimalHeading capture={capture} />
       <Restrictions capture={capture} />
       {!terms.version && <Notice tone="warning" text={t.noPrices} />}
@@ -103,13 +111,9 @@ function GradingForm(context: GradingContext) {
       )}
       <AdjustmentFields form={form} />
       {capture.purchase && <CheckField form={form} name="reprice" label={t.reprice} hint={t.repriceHint} />}
-    </>,
+    </FormScreen>,
   );
-  return (
-    <FormScreen form={form} actions={toggle} footer={footer} alternative={!capture.purchase && goOn.button(form)}>
-      {fields}
-    </FormScreen>
-  );
+  return <Footer value={footer}>{screen}</Footer>;
 }
 
 export default function GradingScreen({ id }: Params<"Grading">) {

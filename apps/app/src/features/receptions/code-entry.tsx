@@ -1,7 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
-import { lazy, Suspense, useEffect, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import type { TextInput } from "react-native";
 import { defineText, useText } from "../../i18n/language";
+import { onDemand } from "../../navigation/on-demand";
 import { catchStrayKeys } from "../../platform/stray-keys";
 import { Button } from "../../ui/button";
 import { Labelled } from "../../ui/labelled";
@@ -9,7 +10,7 @@ import { Row, Stack } from "../../ui/layout";
 import { Loading } from "../../ui/states";
 import { TextBox } from "../../ui/text-box";
 
-const QrCamera = lazy(() => import("./qr-camera"));
+const QrCamera = onDemand(() => import("./qr-camera"), <Loading />);
 
 const text = defineText({
   en: { label: "Code", hint: "Type the code or a tag's number, or use a barcode reader.", find: "Find" },
@@ -42,7 +43,7 @@ export function CodeEntry({ onCode }: { onCode(text: string): Promise<unknown> }
 
   return (
     <Stack gap="lg">
-      <Suspense fallback={<Loading />}>{inView && <QrCamera onRead={take} />}</Suspense>
+      {inView && <QrCamera onRead={take} />}
       <Labelled label={t.label} hint={t.hint}>
         <Row gap="sm" style={{ alignItems: "stretch" }}>
           <Stack grow>

@@ -7,9 +7,9 @@ export const deliveries = (where: Fragment) => sql`(
       p.tax_percent, p.subtotal_yen, p.total_yen, 0 as rounding_yen
     from receptions r left join purchases p using (capture_id, hunter_id) left join butcherings b using (capture_id, hunter_id)
     union all
-    select i.capture_id, i.hunter_id, i.last_day, (select rank_id from purchases where capture_id = i.capture_id), 0, null, null, null,
+    select i.capture_id, i.hunter_id, i.last_day, p.rank_id, 0, null, null, null,
       i.tax_percent, 0, i.rounding_yen, i.rounding_yen
-    from document_items i where i.live and i.rounding_yen <> 0
+    from document_items i left join purchases p using (capture_id, hunter_id) where i.live and i.rounding_yen <> 0
   ) lines where ${where}
 ) d`;
 
