@@ -1,6 +1,7 @@
 import { type ComponentType, useMemo } from "react";
 import { useSession } from "../api/session";
 import SignInScreen from "../features/auth/sign-in-screen";
+import HomeScreen from "../features/home/home-screen";
 import { CrashBoundary } from "../features/monitoring/crash-boundary";
 import { useLanguage } from "../i18n/language";
 import { ScreenFrame } from "../ui/screen";
@@ -12,8 +13,11 @@ import { screens } from "./screens";
 import { tabsFor } from "./tab-bar";
 import { useNavigate } from "./use-navigate";
 
-// Sign-in comes with the first download, which saves a first visit one more round trip.
-const components = new Map<ScreenDeclaration, ComponentType>([[screens.SignIn, SignInScreen]]);
+// These come with the first download, which saves every visit one more round trip.
+const components = new Map<ScreenDeclaration, ComponentType>([
+  [screens.SignIn, SignInScreen],
+  [screens.Home, HomeScreen],
+]);
 
 function componentOf(declaration: ScreenDeclaration) {
   const component =
