@@ -1,4 +1,4 @@
-import { randomBytes } from "node:crypto";
+import { randomInt } from "node:crypto";
 import { captureRefusals, capturesApi } from "@game-meat/contract/captures";
 import { CODE_ENTROPY_BYTES, codeFromBytes } from "@game-meat/domain/codes";
 import { patchRow } from "../../db/revisions";
@@ -8,6 +8,9 @@ import { approveDeletion } from "./deletion";
 import { habitsJson } from "./habits";
 import { capturePageJson } from "./list";
 import { captureJson, loadCapture, lockCapture, newCaptureJson } from "./queries";
+
+// Unlike randomBytes, randomInt draws on a pool, which spares a call into OpenSSL.
+const newCode = () => codeFromBytes(Uint8Array.from({ length: CODE_ENTROPY_BYTES }, () => randomInt(256)));
 
 export const captureRoutes = implement(capturesApi, {
   list: ({ query, db }) => db.read(capturePageJson(query)),
@@ -19,7 +22,7 @@ export const captureRoutes = implement(capturesApi, {
   create({ body, actor, db }) {
     const hunterId = body.hunterId ?? (actor.role === "hunter" ? actor.userId : undefined);
     if (!hunterId) throw captureRefusals.unknown_hunter();
-    const code = body.code ?? codeFromBytes(randomBytes(CODE_ENTROPY_BYTES));
+    const code = body.code ?? newCode();
     return db.add(sql`insert into captures ${columns({ ...body, hunterId, code })}`, newCaptureJson(code));
   },
 
