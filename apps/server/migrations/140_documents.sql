@@ -60,7 +60,7 @@ create table document_items (
 create unique index document_items_one_invoice on document_items (capture_id) where live and type = 'invoice';
 create index on document_items (capture_id);
 create index on document_items (org_id, last_day) where live and rounding_yen <> 0;
-create index on document_items (hunter_id, org_id) include (rounding_yen) where live and rounding_yen <> 0;
+create index on document_items (hunter_id) include (org_id, rounding_yen) where live and rounding_yen <> 0;
 call log_changes('document_items', 'document_id');
 call open_to_staff('document_items');
 call open_to_its_hunter('document_items');

@@ -1,15 +1,18 @@
 import { type Fragment, sql } from "../../db/sql";
 
-/** A row for each delivery, and one for each live invoice's rounding. Every total is a sum of these, so none can disagree. */
+/**
+ * A row for each delivery, and one for each live invoice's rounding. Every total is a sum of these, so none can disagree.
+ * Postgres skips the columns that a query does not use only while both halves have the very same types.
+ */
 export const deliveries = (where: Fragment) => sql`(
   select * from (
-    select r.capture_id, r.hunter_id, r.received_on, p.rank_id, 1 as count, r.carcass_grams, p.purchased_grams, b.meat_grams,
+    select r.capture_id, r.hunter_id, r.received_on, p.rank_id, 1 as count, r.carcass_grams::integer, p.purchased_grams, b.meat_grams,
       p.tax_percent, p.subtotal_yen, p.total_yen, 0 as rounding_yen
     from receptions r left join purchases p using (capture_id, hunter_id) left join butcherings b using (capture_id, hunter_id)
     union all
-    select i.capture_id, i.hunter_id, i.last_day, p.rank_id, 0, null, null, null,
+    select i.capture_id, i.hunter_id, i.last_day, (select rank_id from purchases where capture_id = i.capture_id), 0, null, null, null,
       i.tax_percent, 0, i.rounding_yen, i.rounding_yen
-    from document_items i left join purchases p using (capture_id, hunter_id) where i.live and i.rounding_yen <> 0
+    from document_items i where i.live and i.rounding_yen <> 0
   ) lines where ${where}
 ) d`;
 
