@@ -1,10 +1,13 @@
-import { createHash, createHmac, randomBytes, timingSafeEqual } from "node:crypto";
+import { createHmac, hash, randomBytes, randomInt, timingSafeEqual } from "node:crypto";
+import { codeFrom } from "@game-meat/domain/codes";
 import { asSystem } from "./db/database";
 import { found, type Pool } from "./db/sql";
 
-export const sha256 = (value: string | Uint8Array) => createHash("sha256").update(value).digest();
+export const sha256 = (value: string | Uint8Array) => hash("sha256", value, "buffer");
 
 export const sameSecret = (given: string, expected: string) => timingSafeEqual(sha256(given), sha256(expected));
+
+export const randomCode = () => codeFrom((bound) => randomInt(bound));
 
 /** Derives from the installation's one secret. The purpose keeps a value made for one use from serving another. */
 export type Derive = (purpose: string, subject?: string) => Buffer;

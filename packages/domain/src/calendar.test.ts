@@ -14,6 +14,7 @@ test("months and fiscal years have their true bounds", () => {
 
 test("only real days, and instants with an offset, are accepted", () => {
   expect(["2026-02-28", "2026-02-30", "2026-2-3", "0026-02-03"].filter(isDay)).toEqual(["2026-02-28"]);
+  expect(["2028-02-29", "2027-02-29", "2026-04-31", "2026-13-01", "2026-01-00"].filter(isDay)).toEqual(["2028-02-29"]);
   expect(["2026-11-10T09:00+09:00", "2026-11-10T09:00:00", "2026-11-10T24:00:00Z"].filter(isInstant)).toEqual([
     "2026-11-10T09:00+09:00",
   ]);

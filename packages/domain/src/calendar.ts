@@ -25,10 +25,9 @@ export const japanMonth = (at: Instant | number): Month => wallClock(at).slice(0
 export const japanTime = (at: Instant | number) => wallClock(at).slice(11, 16);
 export const japanInstant = (day: Day, time = "00:00"): Instant => `${day}T${time}:00+09:00`;
 
-export function isDay(text: string) {
-  const midnight = /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) ? Date.parse(text) : Number.NaN;
-  return !Number.isNaN(midnight) && new Date(midnight).toISOString().startsWith(text);
-}
+/** A day past its month's end parses as one in the next month. */
+export const isDay = (text: string) =>
+  /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 
 export const isMonth = (text: string) => isDay(`${text}-01`);
 

@@ -5,12 +5,19 @@ const ALPHABET = "23456789ACDEFGHJKMNPQRTVWXY";
 const CODE_LENGTH = 12;
 export const CODE_PATTERN = new RegExp(`^[${ALPHABET}]{${CODE_LENGTH}}$`);
 
+/** `pick` gives a random whole number below its bound, for each place in the code. */
+export function codeFrom(pick: (bound: number, place: number) => number) {
+  let code = "";
+  while (code.length < CODE_LENGTH) code += ALPHABET[pick(ALPHABET.length, code.length)];
+  return code;
+}
+
 /** Two bytes a character keep the pick close to even. */
 export const CODE_ENTROPY_BYTES = CODE_LENGTH * 2;
 
 export function codeFromBytes(random: Uint8Array) {
   const pairs = new DataView(random.buffer, random.byteOffset, CODE_ENTROPY_BYTES);
-  return Array.from({ length: CODE_LENGTH }, (_, at) => ALPHABET[pairs.getUint16(at * 2) % ALPHABET.length]).join("");
+  return codeFrom((bound, place) => pairs.getUint16(place * 2) % bound);
 }
 
 /** Undoes case, width, spaces and every dash that a keyboard or an IME gives. */

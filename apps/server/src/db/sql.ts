@@ -1,15 +1,16 @@
 import { commonRefusals } from "@game-meat/contract/core/common-refusals";
+import { LRUCache } from "lru-cache";
 import postgres from "postgres";
 
 export type Pool = postgres.Sql;
 export type Transaction = postgres.TransactionSql;
 export type Fragment = postgres.PendingQuery<postgres.Row[]>;
 
-const { toCamel, fromCamel } = postgres;
+const columnNames = new LRUCache<string, string>({ max: 1000, memoMethod: postgres.fromCamel });
 
 /** Rows come back in the API's terms: camelCase, days and instants as text, sums as numbers. */
 export const driverOptions = {
-  transform: { column: { from: toCamel, to: fromCamel } },
+  transform: { column: { from: postgres.toCamel, to: (field: string) => columnNames.memo(field) } },
   types: {
     day: { to: 1082, from: [1082], serialize: String, parse: String },
     instant: {
@@ -45,5 +46,8 @@ export function found<Row>([row]: readonly Row[]): Row {
 }
 
 /** The columns that a body gave, for an insert or update. */
-export const columns = (values: object) =>
-  sql(Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined)));
+export const columns = (values: postgres.Row) =>
+  sql(
+    values,
+    Object.keys(values).filter((field) => values[field] !== undefined),
+  );

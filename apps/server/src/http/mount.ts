@@ -6,6 +6,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { type Actor, ActorDatabase, type Attempt } from "../db/database";
 import { JsonText } from "../db/json";
 import { bearerOf, verifyAccessToken } from "../features/auth/access-tokens";
+import { sha256 } from "../keys";
 import type { Services } from "../services";
 import { checked, languageOf } from "./errors";
 import type { Download, Endpoint } from "./handlers";
@@ -48,13 +49,13 @@ function bodyOf(route: Route, { body }: FastifyRequest) {
   return body;
 }
 
-function attemptOf(route: Route, request: FastifyRequest, body: unknown, { derive }: Services): Attempt | undefined {
+function attemptOf(route: Route, request: FastifyRequest, body: unknown, pepper: string): Attempt | undefined {
   const key = request.headers["idempotency-key"];
   if (typeof key !== "string" || key === "" || route.method === "GET") return undefined;
   if (key.length > MAX_KEY_LENGTH)
     throw commonRefusals.unreadable_request({ cause: `Idempotency-Key is over ${MAX_KEY_LENGTH} characters` });
   const content = Buffer.isBuffer(body) ? body.toString("base64") : JSON.stringify(body);
-  return { route: `${route.method} ${route.path}`, key, fingerprint: derive("attempt", `${request.url}\n${content}`) };
+  return { route: `${route.method} ${route.path}`, key, fingerprint: sha256(`${pepper}${request.url}\n${content}`) };
 }
 
 function send(route: Route, answer: unknown, reply: FastifyReply) {
@@ -74,6 +75,8 @@ function send(route: Route, answer: unknown, reply: FastifyReply) {
 
 /** Serves one route of the contract: token, role and shape are checked, in that order, before its handler runs. */
 export function mount(server: FastifyInstance, services: Services, { route, handle }: Endpoint) {
+  // Keeps a password in a body from being guessed from its stored fingerprint.
+  const pepper = services.derive("attempt").toString("hex");
   server.route({
     method: route.method,
     url: `/api${route.path}`,
@@ -92,7 +95,7 @@ export function mount(server: FastifyInstance, services: Services, { route, hand
       const params = paramsOf(request);
       const query = route.query && checked(route.query, request.query);
       const body = bodyOf(route, request);
-      const db = actor && new ActorDatabase(services.pool, actor, attemptOf(route, request, body, services));
+      const db = actor && new ActorDatabase(services.pool, actor, attemptOf(route, request, body, pepper));
       const call = { params, query, body, actor, db, language: languageOf(request), services, request, reply };
       return send(route, await handle(call as never), reply);
     },

@@ -29,7 +29,7 @@ export const capturePageJson = (query: QueryOf<typeof capturesApi.list>) => {
     receivedTo && sql`received_on <= ${receivedTo}`,
   );
   return jsonPage(query, {
-    ...captureSummary(),
+    ...captureSummary,
     from: sql`captures`,
     as: "c",
     where: allOf(

@@ -8,7 +8,7 @@ import { type Fragment, sql, type Transaction } from "../../db/sql";
 const joined = (name: string, query: Fragment) => sql`left join lateral (${query} offset 0) ${sql(name)} on true`;
 
 const hunter = (more = sql``) =>
-  joined("hunter", sql`select u.id, u.display_name as "displayName" ${more} from users u where u.id = c.hunter_id`);
+  sql`select u.id, u.display_name as "displayName" ${more} from users u where u.id = c.hunter_id`;
 
 const reception = (more = sql``) =>
   joined(
@@ -34,22 +34,21 @@ const butchering = (more = sql``) =>
       from butcherings b where b.capture_id = c.id`,
   );
 
-const ownColumns = () => sql`
+const ownColumns = sql`
   c.id, c.code, c.status, c.condition, c.species, c.species_other as "speciesOther", c.captured_at as "capturedAt",
   c.place_name as "placeName", c.mesh_code as "meshCode"`;
 
-export const captureSummary = () => ({
-  select: sql`${ownColumns()}, hunter, reception, purchase, butchering`,
-  joins: sql`${hunter()} ${reception()} ${purchase()} ${butchering()}`,
-});
+export const captureSummary = {
+  select: sql`${ownColumns}, hunter, reception, purchase, butchering`,
+  // The planner is free to read the hunters once, since a list repeats them.
+  joins: sql`left join lateral (${hunter()}) hunter on true ${reception()} ${purchase()} ${butchering()}`,
+};
 
 /** Selects the summary of each of some `animals`, a FROM item that names them `c`. A WHERE or ORDER BY may follow. */
-export function summariesOf(animals = sql`captures c`) {
-  const { select, joins } = captureSummary();
-  return sql`select ${select} from ${animals} ${joins}`;
-}
+export const summariesOf = (animals = sql`captures c`) =>
+  sql`select ${captureSummary.select} from ${animals} ${captureSummary.joins}`;
 
-const purchaseDetail = () => sql`,
+const purchaseDetail = sql`,
   p.rank_id as "rankId", (select name from ranks where id = p.rank_id) as "rankName", (select use from ranks where id = p.rank_id) as use,
   p.price_version_id as "priceVersionId", p.tax_percent as "taxPercent", p.adjustments,
   p.graded_at as "gradedAt", staff_name(p.graded_by) as "gradedBy",
@@ -57,39 +56,38 @@ const purchaseDetail = () => sql`,
     select t.id as "partTypeId", t.name, t.whole_carcass as "wholeCarcass", w.grams, w.yen_per_kg as "yenPerKg", w.line_yen as "lineYen"
     from part_weights w join part_types t on t.id = w.part_type_id where w.purchase_id = p.id order by t.sort_order`)} as parts`;
 
-const receptionDetail = () => sql`,
+const receptionDetail = sql`,
   r.temp_note as "tempNote", r.temperature_tenths as "temperatureTenths", r.inspection, staff_name(r.received_by) as "receivedBy"`;
 
-const butcheringDetail = () => sql`,
+const butcheringDetail = sql`,
   b.done_at as "doneAt", staff_name(b.done_by) as "doneBy", b.meat_grams as "meatGrams", b.loss_grams as "lossGrams", b.used_grams as "usedGrams",
   ${jsonRows(sql`
     select t.id as "partTypeId", t.name, w.grams
     from butchered_parts w join part_types t on t.id = w.part_type_id where w.capture_id = c.id order by t.sort_order`)} as parts`;
 
-const restrictionsJson = () =>
-  jsonRows(sql`
+const restrictionsJson = jsonRows(sql`
     select id, kind, reason, test, grams, result, closing_note as "closingNote", placed_at as "placedAt",
       staff_name(placed_by) as "placedBy", closed_at as "closedAt", staff_name(closed_by) as "closedBy"
     from restrictions where capture_id = c.id order by placed_at, kind desc`);
 
-const ownDetail = () => sql`
-  ${ownColumns()}, c.revision, c.lat, c.lng, c.method, c.sex, c.age_class as "ageClass", c.estimated_grams as "estimatedGrams",
+const ownDetail = sql`
+  ${ownColumns}, c.revision, c.lat, c.lng, c.method, c.sex, c.age_class as "ageClass", c.estimated_grams as "estimatedGrams",
   c.notes, c.photo_ids as "photoIds", c.municipality, c.purpose, c.mesh_override as "meshOverride", c.hygiene, hunter`;
 
-const hunterDetail = () => hunter(sql`, u.phone`);
+const hunterDetail = joined("hunter", hunter(sql`, u.phone`));
 
 /** Selects whole captures. A WHERE on `c` follows. */
-export const capturesInFull = () => sql`
-  select ${ownDetail()}, reception, purchase, butchering, ${restrictionsJson()} as restrictions
-  from captures c ${hunterDetail()} ${reception(receptionDetail())} ${purchase(purchaseDetail())} ${butchering(butcheringDetail())}`;
+export const capturesInFull = sql`
+  select ${ownDetail}, reception, purchase, butchering, ${restrictionsJson} as restrictions
+  from captures c ${hunterDetail} ${reception(receptionDetail)} ${purchase(purchaseDetail)} ${butchering(butcheringDetail)}`;
 
 /** A capture that was made a moment ago has no stages to look for. */
 export const newCaptureJson = (code: string) =>
   jsonRow(sql`
-    select ${ownDetail()}, null as reception, null as purchase, null as butchering, '[]'::json as restrictions
-    from captures c ${hunterDetail()} where c.code = ${code}`);
+    select ${ownDetail}, null as reception, null as purchase, null as butchering, '[]'::json as restrictions
+    from captures c ${hunterDetail} where c.code = ${code}`);
 
-export const captureJsonWhere = (condition: Fragment) => jsonRow(sql`${capturesInFull()} where ${condition}`);
+export const captureJsonWhere = (condition: Fragment) => jsonRow(sql`${capturesInFull} where ${condition}`);
 
 export const captureJson = (id: string) => captureJsonWhere(sql`c.id = ${id}`);
 

@@ -1,16 +1,12 @@
-import { randomInt } from "node:crypto";
 import { captureRefusals, capturesApi } from "@game-meat/contract/captures";
-import { CODE_ENTROPY_BYTES, codeFromBytes } from "@game-meat/domain/codes";
 import { patchRow } from "../../db/revisions";
 import { columns, sql } from "../../db/sql";
 import { implement } from "../../http/handlers";
+import { randomCode } from "../../keys";
 import { approveDeletion } from "./deletion";
 import { habitsJson } from "./habits";
 import { capturePageJson } from "./list";
 import { captureJson, loadCapture, lockCapture, newCaptureJson } from "./queries";
-
-// Unlike randomBytes, randomInt draws on a pool, which spares a call into OpenSSL.
-const newCode = () => codeFromBytes(Uint8Array.from({ length: CODE_ENTROPY_BYTES }, () => randomInt(256)));
 
 export const captureRoutes = implement(capturesApi, {
   list: ({ query, db }) => db.read(capturePageJson(query)),
@@ -22,7 +18,7 @@ export const captureRoutes = implement(capturesApi, {
   create({ body, actor, db }) {
     const hunterId = body.hunterId ?? (actor.role === "hunter" ? actor.userId : undefined);
     if (!hunterId) throw captureRefusals.unknown_hunter();
-    const code = body.code ?? newCode();
+    const code = body.code ?? randomCode();
     return db.add(sql`insert into captures ${columns({ ...body, hunterId, code })}`, newCaptureJson(code));
   },
 

@@ -1,11 +1,10 @@
-import { randomBytes } from "node:crypto";
 import { partial, REQUIRED } from "@game-meat/contract/core/shapes";
 import { validate } from "@game-meat/contract/core/validate";
 import { type HunterRow, type ImportProblem, importRefusals } from "@game-meat/contract/imports";
 import { userFields, userRefusals } from "@game-meat/contract/users";
-import { CODE_ENTROPY_BYTES, codeFromBytes } from "@game-meat/domain/codes";
 import type { Language, Wording } from "@game-meat/domain/wording";
 import type { Transaction } from "../../db/sql";
+import { randomCode } from "../../keys";
 import { headingKey, looseKey, readTable } from "./read-table";
 
 /** The first two of each are the template's. */
@@ -180,7 +179,7 @@ export async function matchAccounts(tx: Transaction, { rows, report }: Read) {
 }
 
 export async function saveHunters(tx: Transaction, rows: HunterRow[]) {
-  const madeUpLogin = () => codeFromBytes(randomBytes(CODE_ENTROPY_BYTES)).slice(0, 8).toLowerCase();
+  const madeUpLogin = () => randomCode().slice(0, 8).toLowerCase();
   const added = rows.filter(({ exists }) => !exists);
   for (const hunter of added) hunter.loginId ??= madeUpLogin();
   await tx`

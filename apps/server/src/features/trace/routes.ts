@@ -7,7 +7,7 @@ import { lotsJson } from "../lots/queries";
 
 const chainJson = (start: Fragment, animals: Fragment, lots: Fragment) =>
   jsonRow(sql`
-    select ${jsonRows(sql`${capturesInFull()} where ${animals} order by c.captured_at`)} as animals, ${lotsJson(lots)} as lots
+    select ${jsonRows(sql`${capturesInFull} where ${animals} order by c.captured_at`)} as animals, ${lotsJson(lots)} as lots
     where exists (${start})`);
 
 export const traceRoutes = implement(traceApi, {
