@@ -16,16 +16,19 @@ export const transferFileJson = (condition: Fragment) =>
 
 type Row = Omit<MonthRow, "bankProblem"> & { account: BankAccount | null; paysLater: boolean };
 
-/** Payments go to the oldest deliveries, so what is due up to a day is a matter of sums, unless one or its receipt names a later delivery. */
+/**
+ * Payments go to the oldest deliveries, so what is due up to a day is a matter of sums. That fails only for a hunter who
+ * `paysLater`: some payments or their receipts name later deliveries, and the other payments fall short.
+ */
 function rowsJson(month: Month) {
   const { from, to } = monthPeriod(month);
+  const laterDeliveries = sql`(select capture_id from receptions where received_on > ${to})`;
   return jsonRows(sql`
     select ${personJson(sql`u.id`)} as hunter, not has_password(u.id) as "onPaper", ${accountJson(sql`u.id`)} as account,
       coalesce(m.deliveries, 0) as deliveries, coalesce(m.ungraded, 0) as ungraded, coalesce(m.uninvoiced, 0) as uninvoiced,
       coalesce(m.outdated, 0) as "outdatedInvoices", coalesce(t.yen, 0) as "totalYen",
       greatest(coalesce(owed.yen, 0) - coalesce(paid.yen, 0), 0) as "dueYen",
-      coalesce(paid.later, false)
-        or u.id in (select hunter_id from documents where last_day > ${to} and type = 'receipt' and state = 'live') as "paysLater"
+      coalesce(paid.yen - paid.maybe_later < owed.yen, false) as "paysLater"
     from users u
     left join (
       select r.hunter_id, count(*) as deliveries,
@@ -43,13 +46,16 @@ function rowsJson(month: Month) {
         select hunter_id, capture_id, total_yen as yen from purchases
         union all select hunter_id, capture_id, rounding_yen from document_items where live and rounding_yen <> 0
       ) charges
-      where capture_id not in (select capture_id from receptions where received_on > ${to}) group by 1
+      where capture_id not in ${laterDeliveries} group by 1
     ) owed using (hunter_id)
     left join (
       select hunter_id, sum(yen) as yen,
-        bool_or(capture_ids <> '{}' and ${to} < (
-          select max((select received_on from receptions where capture_id = named)) from unnest(capture_ids) named
-        )) as later
+        sum(yen) filter (
+          where id in (
+            select l.payment_id from documents d join receipt_lines l on l.document_id = d.id
+            where d.last_day > ${to} and d.type = 'receipt' and d.state = 'live'
+          ) or capture_ids <> '{}' and (select bool_or(named in ${laterDeliveries}) from unnest(capture_ids) named)
+        ) as maybe_later
       from payments group by 1
     ) paid using (hunter_id)
     where u.role = 'hunter' order by ${byReading()}`);
@@ -64,9 +70,7 @@ export async function monthOverview(tx: Transaction, month: Month) {
   }
   const rest = await load<{ payer: BankAccount | null; openFile: TransferFile | null }>(
     tx,
-    jsonRow(
-      sql`select ${accountJson(sql`null::uuid`)} as payer, ${transferFileJson(sql`state = 'open'`)} as "openFile"`,
-    ),
+    jsonRow(sql`select ${accountJson()} as payer, ${transferFileJson(sql`state = 'open'`)} as "openFile"`),
   );
   return { ...rest, rows: rows.filter((row) => row.deliveries > 0 || row.dueYen > 0) };
 }
