@@ -86,6 +86,11 @@ export const importRefusals = refusals({
     en: "Two columns mean the same: {first} and {second}",
     ja: "同じ意味の列が2つあります：{first}、{second}",
   },
+  several_sheets: {
+    status: 422,
+    en: "The sheets {first} and {second} both hold such a table. Import one sheet at a time",
+    ja: "シート「{first}」と「{second}」の両方に表があります。1シートずつ読み込んでください",
+  },
   too_many_rows: { status: 413, en: "The file has more than {max} rows", ja: "ファイルが {max} 行を超えています" },
   import_has_errors: {
     status: 422,

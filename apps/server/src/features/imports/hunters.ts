@@ -1,10 +1,8 @@
 import { partial, REQUIRED } from "@game-meat/contract/core/shapes";
 import { validate } from "@game-meat/contract/core/validate";
 import { type HunterRow, type ImportProblem, importRefusals } from "@game-meat/contract/imports";
-import { userFields, userRefusals } from "@game-meat/contract/users";
+import { userFields } from "@game-meat/contract/users";
 import type { Language, Wording } from "@game-meat/domain/wording";
-import type { Transaction } from "../../db/sql";
-import { randomCode } from "../../keys";
 import { headingKey, looseKey, readTable } from "./read-table";
 
 /** The first two of each are the template's. */
@@ -70,6 +68,11 @@ const PROBLEMS = {
     en: "This row has more cells than the heading. Is a separator missing its quotes?",
     ja: "見出しより列が多い行です。区切り文字を含む値がないか確認してください",
   },
+  note: {
+    en: "This looks like a note or a total, not a person. Remove the row",
+    ja: "氏名ではなく、注記や合計の行のようです。この行を削除してください",
+  },
+  formula: { en: "The formula in this cell has failed", ja: "このセルの数式がエラーになっています" },
   twice: (row: number) => ({ en: `The same as in row ${row}`, ja: `${row}行目と重複しています` }),
 };
 
@@ -81,6 +84,10 @@ function tidyPhone(typed: string) {
     .replace(/[‐-―−ー]/g, "-");
   return phone.replace(/^([1-9]\d{8,9})(\.0+)?$/, "0$1");
 }
+
+/** What offices write under a list. */
+const FOOTER = /^※|^\P{L}+$|^(以上|[小合総]?計|total)?[\s:]*(\d+\s*[名人]?)?$/iu;
+const FAILED_FORMULA = /^#(N\/A|[A-Z/0]+[!?])$/;
 
 const rowShape = partial(userFields);
 
@@ -117,6 +124,8 @@ export async function readHunters(bytes: Uint8Array, language: Language) {
     const checked = validate(rowShape, typed);
     for (const [field, problem] of Object.entries(checked.problems ?? {})) report(row, field, problem);
     if (!typed.displayName) report(row, "displayName", REQUIRED);
+    else if (FOOTER.test(typed.displayName.normalize("NFKC"))) report(row, "displayName", PROBLEMS.note);
+    for (const field of FIELDS) if (FAILED_FORMULA.test(cell(field) ?? "")) report(row, field, PROBLEMS.formula);
     if (typed.phone && !/^[+(]?\d[\d ()-]{8,}$/.test(typed.phone)) report(row, "phone", PROBLEMS.phone);
     if (cells.slice(fields.length).some(Boolean)) report(row, "", PROBLEMS.spill);
 
@@ -145,45 +154,4 @@ export async function readHunters(bytes: Uint8Array, language: Language) {
   return { rows, errors, report };
 }
 
-type Read = Awaited<ReturnType<typeof readHunters>>;
-
-/** Marks who has an account already: by login ID and name, or without a login ID by name and phone. */
-export async function matchAccounts(tx: Transaction, { rows, report }: Read) {
-  const hunters = await tx<
-    { loginId: string; displayName: string; phone: string | null }[]
-  >`select login_id, display_name, phone from users where role = 'hunter'`;
-  const withLogin = (loginId: string, displayName: string) =>
-    `${loginId.normalize("NFKC").toLowerCase()} ${looseKey(displayName)}`;
-  const withPhone = (phone: string | null, displayName: string) =>
-    `|${phone?.normalize("NFKC").replace(/\D/g, "") ?? ""} ${looseKey(displayName)}`;
-  const known = new Set(
-    hunters.flatMap(({ loginId, displayName, phone }) => [
-      withLogin(loginId, displayName),
-      withPhone(phone, displayName),
-    ]),
-  );
-
-  const names = rows
-    .flatMap(({ loginId, email }) => [loginId, email])
-    .filter((name): name is string => !!name && !name.includes("\0"));
-  const taken = new Set(
-    (await tx<{ name: string }[]>`select taken_sign_in_names(${names}) as name`).map(({ name }) => name),
-  );
-  for (const hunter of rows) {
-    const { row, loginId, email, phone, displayName } = hunter;
-    hunter.exists = known.has(loginId ? withLogin(loginId, displayName) : withPhone(phone, displayName));
-    if (hunter.exists) continue;
-    if (loginId && taken.has(loginId)) report(row, "loginId", userRefusals.login_taken.definition);
-    if (email && taken.has(email)) report(row, "email", userRefusals.email_taken.definition);
-  }
-}
-
-export async function saveHunters(tx: Transaction, rows: HunterRow[]) {
-  const madeUpLogin = () => randomCode().slice(0, 8).toLowerCase();
-  const added = rows.filter(({ exists }) => !exists);
-  for (const hunter of added) hunter.loginId ??= madeUpLogin();
-  await tx`
-    insert into users (role, display_name, kana, login_id, phone, email, address, invoice_reg_no)
-    select 'hunter', * from jsonb_to_recordset(${tx.json(added)})
-      hunter ("displayName" text, kana text, "loginId" text, phone text, email text, address text, "invoiceRegNo" text)`;
-}
+export type HunterList = Awaited<ReturnType<typeof readHunters>>;

@@ -2,15 +2,19 @@ import { authApi } from "@game-meat/contract/auth";
 import { importsApi } from "@game-meat/contract/imports";
 import { usersApi } from "@game-meat/contract/users";
 import Encoding from "encoding-japanese";
-import { zipSync } from "fflate";
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { expect } from "vitest";
 import writeWorkbook from "write-excel-file/node";
 import { textOf } from "../../../../../testing/pdf";
 import { PASSWORD, unique } from "../../../../../testing/processor";
 import { test } from "../../../../../testing/server";
+import { asSystem } from "../../db/database";
 
 const send = (p, body, commit) => p.admin.call(importsApi.hunters, { query: { commit }, body: Buffer.from(body) });
 const join = (rows, separator = ",", end = "\r\n") => rows.map((row) => row.join(separator)).join(end);
+const sheet = (rows) => rows.map((row) => row.map((value) => (value === "" ? null : { value })));
+const places = ({ errors }) => errors.map(({ row, column }) => `${row} ${column}`);
+const readPrices = (p, body) => p.admin.call(importsApi.prices, { body: Buffer.from(body) });
 const LIST = [
   ["氏名", "ふりがな", "電話番号", "登録番号"],
   ["見本 髙子", "みほん たかこ", "09000001111", "T8700110005901"],
@@ -43,7 +47,7 @@ test("a list reads the same however an office saved it", async ({ p }) => {
     `\uFEFF${join(MESSY, ";", "\n")}`,
     Buffer.from(`\uFEFF${join(MESSY, "\t")}`, "utf16le"),
     Encoding.convert(Encoding.stringToCode(join(MESSY)), { from: "UNICODE", to: "SJIS" }),
-    await writeWorkbook(MESSY.map((row) => row.map((value) => (value === "" ? null : { value })))).toBuffer(),
+    await writeWorkbook(sheet(MESSY)).toBuffer(),
   ];
   for (const file of files) expect(await read(file)).toEqual(clean);
 });
@@ -57,8 +61,7 @@ test("each problem is named by row and column, and nothing is saved until there 
     ["見本 二", login.toUpperCase()],
     ["見本 三", p.staff.loginId],
   ];
-  const { errors } = await send(p, join(rows));
-  expect(errors.map(({ row, column }) => `${row} ${column}`).sort()).toEqual([
+  expect(places(await send(p, join(rows))).sort()).toEqual([
     "2 Login ID",
     "2 Name",
     "2 Phone",
@@ -92,7 +95,7 @@ test("files past the limits are refused", async ({ p }) => {
 });
 
 test("a price grid reads back from its template, and from a typed one", async ({ p }) => {
-  const read = (body) => p.admin.call(importsApi.prices, { body: Buffer.from(body) });
+  const read = (body) => readPrices(p, body);
   const priced = ({ prices }) => prices.filter(({ yenPerKg }) => yenPerKg !== null);
   const current = [
     [p.loin, 3000],
@@ -102,9 +105,51 @@ test("a price grid reads back from its template, and from a typed one", async ({
   expect(
     priced(await read('単価表\n獣種,部位,Prime (円/kg),Choice\n鹿,loin,"３，０００円",-\n,Thigh,1500,\n')),
   ).toEqual(current);
-  expect(
-    (await read("Species,Part,Prime,Gold\nDeer,Loin,3.5,\nDeer,Tail,1,\nDeer,Thigh,1,500,7")).errors.map(
-      ({ row, column }) => `${row} ${column}`,
-    ),
-  ).toEqual(["1 Gold", "2 Prime", "3 Part", "4 "]);
+  expect(places(await read("Species,Part,Prime,Gold\nDeer,Loin,3.5,\nDeer,Tail,1,\nDeer,Thigh,1,500,7"))).toEqual([
+    "1 Gold",
+    "2 Prime",
+    "3 Part",
+    "4 ",
+  ]);
+});
+
+test("a footer or a failed formula is no hunter, and a broken line is one name", async ({ p }) => {
+  const preview = await send(p, '氏名,住所\n"見本\n計",\n見本 二,#N/A\n合計 ２名,\n以上,\n※ 退会者を除く,\n----,');
+  expect(preview.rows[0].displayName).toBe("見本 計");
+  expect(places(preview)).toEqual(["3 住所", "4 氏名", "5 氏名", "6 氏名", "7 氏名"]);
+});
+
+test("a preview stores nothing of the list", async ({ p, server }) => {
+  await p.admin.call(importsApi.hunters, { body: Buffer.from(join(LIST)), headers: { "idempotency-key": "preview" } });
+  const keys = (tx) => tx`select from idempotency_keys where user_id = ${p.admin.id}`;
+  expect(await asSystem(server.services.pool, keys)).toHaveLength(0);
+});
+
+test("of two sheets with the same table, neither is taken for the whole file", async ({ p }) => {
+  const file = await writeWorkbook(["北支部", "南支部"].map((name) => ({ sheet: name, data: sheet(LIST) }))).toBuffer();
+  await expect(send(p, file)).rejects.toThrow("The sheets 北支部 and 南支部");
+});
+
+test("a formula's price is what Excel shows, and a failed one is not an empty cell", async ({ p }) => {
+  const rows = [
+    ["Species", "Part", "Prime", "Choice", "備考"],
+    ["Deer", "Loin", 3000 * 1.1, 777, "値上げ"],
+  ];
+  const parts = unzipSync(await writeWorkbook(sheet(rows)).toBuffer());
+  const name = "xl/worksheets/sheet1.xml";
+  parts[name] = strToU8(
+    strFromU8(parts[name]).replace(/<c r="D2".*?<\/c>/, '<c r="D2" t="e"><f>C9</f><v>#REF!</v></c>'),
+  );
+  const read = await readPrices(p, zipSync(parts));
+  expect(read.prices).toMatchObject([{ yenPerKg: 3300 }]);
+  expect(places(read)).toEqual(["2 Choice"]);
+});
+
+test("prices headed with tax or in another unit are not taken for yen a kg", async ({ p }) => {
+  const read = await readPrices(
+    p,
+    "獣種,部位,Prime（税込）,Choice (円/100g),Standard【円／kg・税抜】\n鹿,Loin,3240,240,1800",
+  );
+  expect(read.prices).toMatchObject([{ yenPerKg: 1800 }]);
+  expect(places(read)).toEqual(["1 Prime（税込）", "1 Choice (円/100g)"]);
 });

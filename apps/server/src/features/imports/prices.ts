@@ -15,8 +15,15 @@ const OTHER_SPELLINGS: Record<Species, string[]> = {
   other: [],
 };
 
+const REMARKS = ["備考", "メモ", "Remarks", "Notes", "Note"];
+/** The only note that a rank's heading may carry. One like 税込 or 円/100g changes what the figures mean. */
+const OUR_UNIT = /[([【](円|¥|yen|単価|税抜き?|税別|beforetax|per|1?kg|あたり|[/,、])+[)\]】]$/;
+
 const PROBLEMS = {
-  rank: { en: "No active rank has this name", ja: "この名前の有効なランクはありません" },
+  rank: {
+    en: "No active rank has this name. A column holds one rank's yen per kg, before tax",
+    ja: "この名前の有効なランクはありません。各列はランクごとの 1 kg あたりの税抜単価にしてください",
+  },
   species: { en: "Enter deer, boar, bear or other", ja: "シカ、イノシシ、クマ、その他のいずれかにしてください" },
   part: { en: "This species has no active part of this name", ja: "この獣種に、この名前の有効な部位はありません" },
   twice: { en: "This is in the file twice", ja: "ファイルの中で重複しています" },
@@ -60,11 +67,10 @@ export async function readPrices(bytes: Uint8Array, { ranks, partTypes }: PriceL
   const seen = new Set<string>();
   const isRepeat = (id: string) => seen.size === seen.add(id).size;
 
+  const rankOf = (key: string) => ranks.find(({ name, active }) => active && looseKey(name) === key);
   const columns = heading.flatMap((title, at) => {
-    if (!title || at === speciesAt || at === partAt) return [];
-    const active = ranks.filter((each) => each.active);
-    const rank =
-      active.find(({ name }) => looseKey(name) === looseKey(title)) ?? active.find(({ name }) => names(title, name));
+    if (!title || at === speciesAt || at === partAt || names(title, ...REMARKS)) return [];
+    const rank = rankOf(looseKey(title)) ?? rankOf(looseKey(title).replace(OUR_UNIT, ""));
     return !rank || isRepeat(rank.id)
       ? (report(headingRow, at, rank ? PROBLEMS.twice : PROBLEMS.rank) ?? [])
       : [{ at, rankId: rank.id }];

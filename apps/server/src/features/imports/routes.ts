@@ -10,7 +10,8 @@ import { type Cell, SPREADSHEET_WRITERS } from "../exports/spreadsheet";
 import { loadOrganization } from "../organization/queries";
 import { priceListJson } from "../prices/queries";
 import { byReading } from "../users/queries";
-import { HEADINGS, matchAccounts, readHunters, saveHunters } from "./hunters";
+import { matchAccounts, saveHunters } from "./accounts";
+import { HEADINGS, readHunters } from "./hunters";
 import { inviteSheets } from "./invite-sheets";
 import { priceGrid, readPrices } from "./prices";
 
@@ -26,15 +27,20 @@ const workbook = (fileName: string, rows: Cell[][]) => ({
 export const importRoutes = implement(importsApi, {
   async hunters({ query: { commit }, body, db, language }) {
     await db.verify();
-    const read = await readHunters(body, language);
-    const { rows, errors } = read;
+    const list = await readHunters(body, language);
+    const { rows, errors } = list;
+    if (!commit) {
+      // A transaction would store its result, the whole list of people, with the idempotency key.
+      await db.rehearsal((tx) => matchAccounts(tx, list));
+      return { rows, errors };
+    }
     return db.transaction(async (tx) => {
       // Two imports of one list take turns, so that the second finds the first one's people.
-      if (commit) await tx`select pg_advisory_xact_lock(hashtextextended(actor_org()::text, 1))`;
-      await matchAccounts(tx, read);
-      if (commit && errors.length > 0) throw importRefusals.import_has_errors({ errors });
-      if (commit) await saveHunters(tx, rows);
-      return { rows, errors: errors.sort((a, b) => a.row - b.row) };
+      await tx`select pg_advisory_xact_lock(hashtextextended(actor_org()::text, 1))`;
+      await matchAccounts(tx, list);
+      if (errors.length > 0) throw importRefusals.import_has_errors({ errors });
+      await saveHunters(tx, rows);
+      return { rows, errors };
     });
   },
 
