@@ -30,9 +30,18 @@ test("the proposed food rate applies only while it is accepted", async ({ p }) =
     Promise.all(["2027-03-31", "2027-04-01", "2029-03-31", "2029-04-01"].map((day) => foodRateOn(p, day)));
   expect(await rates()).toEqual([8, 8, 8, 8]);
   await answer("accepted");
+  await answer("accepted");
   expect(await rates()).toEqual([8, 1, 1, 8]);
   await answer("dismissed");
   expect(await rates()).toEqual([8, 8, 8, 8]);
+});
+
+test("the proposal cannot be accepted over another rate that starts on its day", async ({ p }) => {
+  await p.admin.call(pricesApi.addTaxRate, { body: { use: "food", effectiveFrom: "2027-04-01", percent: 5 } });
+  await expect(p.admin.call(pricesApi.answerProposal, { body: { answer: "accepted" } })).rejects.toMatchObject({
+    code: "tax_rate_exists",
+  });
+  expect((await p.admin.call(pricesApi.taxRates)).proposalAnswer).toBeNull();
 });
 
 test("a tax rate can be removed until a purchase has used it", async ({ p }) => {

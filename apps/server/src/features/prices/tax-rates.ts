@@ -21,8 +21,11 @@ export async function answerProposal(tx: Transaction, answer: "accepted" | "dism
   await tx`
     insert into tax_proposal_answers (starts_on, answer) values (${from}, ${answer})
     on conflict (org_id, starts_on) do update set answer = excluded.answer`;
-  if (answer === "accepted") await tx`insert into tax_rates ${tx(rates)} on conflict do nothing`;
-  else
-    for (const rate of rates)
-      await tx`delete from tax_rates where use = 'food' and effective_from = ${rate.effectiveFrom} and percent = ${rate.percent}`;
+  for (const rate of rates) {
+    const asProposed = sql`use = ${rate.use} and effective_from = ${rate.effectiveFrom} and percent = ${rate.percent}`;
+    if (answer === "dismissed") await tx`delete from tax_rates where ${asProposed}`;
+    // Another rate on the same day refuses this, so that "accepted" is never shown beside a rate that does not apply.
+    else if ((await tx`select from tax_rates where ${asProposed}`).length === 0)
+      await tx`insert into tax_rates ${tx(rate)}`;
+  }
 }
