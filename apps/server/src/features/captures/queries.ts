@@ -98,3 +98,7 @@ export async function lockCapture(tx: Transaction, id: string) {
   await tx`select from captures where id = ${id} for no key update`;
   return loadCapture(tx, id);
 }
+
+/** Several are always locked in one order, so that two saves over the same ones cannot deadlock. */
+export const lockCaptures = (tx: Transaction, ids: string[]) =>
+  tx`select from captures where id = any(${ids}) order by id for no key update`;

@@ -8,10 +8,11 @@ import { requireRevision } from "../../db/revisions";
 import { implement } from "../../http/handlers";
 import { pdfDownload } from "../../pdf/render";
 import { blockedBy, requireConfirmation } from "../captures/deletion";
+import { lockCaptures } from "../captures/queries";
 import { loadOrganization } from "../organization/queries";
 import { loadPublicLot } from "./public-lot";
 import { lockLot, lotJson, lotPageJson } from "./queries";
-import { animalsOf, correctLot, createLot, lockAnimals } from "./store";
+import { animalsOf, correctLot, createLot } from "./store";
 
 const ADDRESS = { en: "the organization's address", ja: "施設の所在地" };
 
@@ -22,13 +23,13 @@ export const lotRoutes = implement(lotsApi, {
 
   create: ({ body, db }) =>
     db.transaction(async (tx) => {
-      await lockAnimals(tx, animalsOf([body]));
+      await lockCaptures(tx, animalsOf([body]));
       return createLot(tx, body);
     }),
 
   createMany: ({ body: { lots }, db }) =>
     db.transaction(async (tx) => {
-      await lockAnimals(tx, animalsOf(lots));
+      await lockCaptures(tx, animalsOf(lots));
       const items: Lot[] = [];
       for (const lot of lots) items.push(await createLot(tx, lot));
       return { items, nextCursor: null };
@@ -38,7 +39,7 @@ export const lotRoutes = implement(lotsApi, {
     db.transaction(async (tx) => {
       const lot = await lockLot(tx, id);
       requireRevision(lot, revision);
-      await lockAnimals(tx, [...animalsOf([fields]), ...lot.sources.map(({ capture }) => capture.id)]);
+      await lockCaptures(tx, [...animalsOf([fields]), ...lot.sources.map(({ capture }) => capture.id)]);
       return correctLot(tx, id, fields);
     }),
 
@@ -50,7 +51,7 @@ export const lotRoutes = implement(lotsApi, {
         throw blockedBy(
           shipments.map(({ buyerName }) => ({ en: `the shipment to ${buyerName}`, ja: `${buyerName}への出荷` })),
         );
-      await lockAnimals(
+      await lockCaptures(
         tx,
         sources.map(({ capture }) => capture.id),
       );

@@ -5,10 +5,6 @@ import { loadLot } from "./queries";
 
 type LotFields = BodyOf<typeof lotsApi.create>;
 
-/** Animals are always locked in one order, so that two saves over the same ones cannot deadlock. */
-export const lockAnimals = (tx: Transaction, ids: string[]) =>
-  tx`select from captures where id = any(${ids}) order by id for no key update`;
-
 export const animalsOf = (lots: Pick<LotFields, "sources">[]) =>
   lots.flatMap(({ sources }) => sources.map(({ captureId }) => captureId));
 

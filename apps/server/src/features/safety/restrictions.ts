@@ -1,10 +1,13 @@
 import type { Capture } from "@game-meat/contract/capture-record";
 import { captureRefusals } from "@game-meat/contract/captures";
 import type { Organization } from "@game-meat/contract/organization";
+import type { Recall } from "@game-meat/contract/safety";
 import { RESTRICTION_NAMES, type RestrictionKind, type Test } from "@game-meat/domain/safety";
 import type { Grams, Yen } from "@game-meat/domain/units";
 import { load } from "../../db/json";
 import { columns, type Transaction } from "../../db/sql";
+import { lockCaptures } from "../captures/queries";
+import { rowSender } from "../notifications/push-sender";
 import { organizationJson } from "../organization/queries";
 import { priceGrading } from "../purchases/pricing";
 import { storePurchase } from "../purchases/store";
@@ -23,6 +26,11 @@ export const restrict = (
   { id, hunter }: { id: string; hunter: { id: string } },
   restriction: NewRestriction,
 ) => tx`insert into restrictions ${columns({ ...restriction, captureId: id, hunterId: hunter.id })}`;
+
+export async function turnAway(tx: Transaction, capture: Capture, reason: string) {
+  await restrict(tx, capture, { kind: "refusal", reason });
+  await rowSender(tx).send({ userId: capture.hunter.id, kind: "refused", captureId: capture.id, facts: { reason } });
+}
 
 /** What goes unpaid becomes a named deduction, so the hunter is told and documents show why. */
 export async function condemn(
@@ -49,4 +57,17 @@ export async function condemn(
     await priceGrading(tx, capture, reception, { ...purchase, adjustments }),
     purchase.gradedAt,
   );
+}
+
+/** Holds what a recall reaches, once. Only the holds on its origins mark their lots as recalled. */
+export async function holdAll(tx: Transaction, { origins, sameDay }: Recall, reason: string) {
+  const ids = [...origins, ...sameDay].map(({ id }) => id);
+  await lockCaptures(tx, ids);
+  const recalled = await tx<{ captureId: string }[]>`
+    select capture_id from restrictions where capture_id = any(${ids}) and recall and closed_at is null`;
+  const hold = { kind: "hold", reason, test: "other" } as const;
+  for (const animal of origins)
+    if (animal.condition !== "condemned" && !recalled.some(({ captureId }) => captureId === animal.id))
+      await restrict(tx, animal, { ...hold, recall: true });
+  for (const animal of sameDay) if (!animal.condition) await restrict(tx, animal, hold);
 }

@@ -7,20 +7,16 @@ import { columns, found, sql } from "../../db/sql";
 import { implement } from "../../http/handlers";
 import { pdfDownload } from "../../pdf/render";
 import { captureJson, loadCapture, lockCapture } from "../captures/queries";
-import { lockAnimals } from "../lots/store";
-import { rowSender } from "../notifications/push-sender";
 import { loadOrganization } from "../organization/queries";
 import { hygienePage } from "./hygiene-page";
 import { recallJson } from "./recall";
 import { recallList } from "./recall-list";
-import { condemn, restrict } from "./restrictions";
+import { condemn, holdAll, restrict, turnAway } from "./restrictions";
 
 export const safetyRoutes = implement(safetyApi, {
   refuse: ({ params: { id }, body: { reason }, db }) =>
     db.transaction(async (tx) => {
-      const capture = await lockCapture(tx, id);
-      await restrict(tx, capture, { kind: "refusal", reason });
-      await rowSender(tx).send({ userId: capture.hunter.id, kind: "refused", captureId: id, facts: { reason } });
+      await turnAway(tx, await lockCapture(tx, id), reason);
       return loadCapture(tx, id);
     }),
 
@@ -49,7 +45,7 @@ export const safetyRoutes = implement(safetyApi, {
       if (kind === "hold" && (body.condemn || result === "positive"))
         await (capture.reception
           ? condemn(tx, capture, { reason: note || reason, deductYen })
-          : restrict(tx, capture, { kind: "refusal", reason: note || reason }));
+          : turnAway(tx, capture, note || reason));
       await tx`update restrictions set ${columns({ result, closingNote: note, closedAt: sql`now()`, closedBy: actor.userId })} where id = ${id}`;
       return loadCapture(tx, captureId);
     }),
@@ -61,19 +57,7 @@ export const safetyRoutes = implement(safetyApi, {
 
   holdRecalled: ({ params: { id }, body: { reason }, db }) =>
     db.transaction(async (tx) => {
-      const { origins, sameDay } = await load<Recall>(tx, recallJson(id));
-      await lockAnimals(
-        tx,
-        [...origins, ...sameDay].map((animal) => animal.id),
-      );
-      const recalled =
-        await tx`select capture_id from restrictions where capture_id = any(${origins.map((animal) => animal.id)}) and recall and closed_at is null`;
-      for (const animal of origins.filter(
-        (origin) => origin.condition !== "condemned" && !recalled.some(({ captureId }) => captureId === origin.id),
-      ))
-        await restrict(tx, animal, { kind: "hold", reason, test: "other", recall: true });
-      for (const animal of sameDay.filter(({ condition }) => !condition))
-        await restrict(tx, animal, { kind: "hold", reason, test: "other" });
+      await holdAll(tx, await load<Recall>(tx, recallJson(id)), reason);
       return load(tx, recallJson(id));
     }),
 

@@ -53,6 +53,14 @@ test("a positive result condemns, and the animal leaves the queues with no inven
   expect((await closeLast(p.admin, condemned)).condition).toBeNull();
 });
 
+test("a positive result before reception turns the animal away, and its hunter is told", async ({ p }) => {
+  const held = await act(p, safetyApi.hold, await p.registered());
+  expect((await closeLast(p.staff, held, { result: "positive", note: "豚熱陽性" })).condition).toBe("refused");
+  expect((await p.hunter.call(notificationsApi.list)).items).toMatchObject([
+    { kind: "refused", facts: { reason: "豚熱陽性" } },
+  ]);
+});
+
 test("a part is condemned out of the stock, paid or unpaid", async ({ p }) => {
   const animal = await p.butchered();
   expect(await act(p, safetyApi.condemn, animal, { grams: 3000 })).toMatchObject({
