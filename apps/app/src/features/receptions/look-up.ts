@@ -2,7 +2,7 @@ import type { Capture } from "@game-meat/contract/capture-record";
 import { type LotSummary, lotsApi } from "@game-meat/contract/lots";
 import { receptionRefusals, receptionsApi } from "@game-meat/contract/receptions";
 import { parseCode } from "@game-meat/domain/codes";
-import { readScan } from "@game-meat/domain/safety";
+import { readScan } from "@game-meat/domain/scans";
 import type { Language } from "@game-meat/domain/wording";
 import { call } from "../../api/client";
 import { ApiError } from "../../api/http";

@@ -2,7 +2,7 @@ import type { capturesApi } from "@game-meat/contract/captures";
 import type { QueryOf } from "@game-meat/contract/core/route";
 import { addMonths, japanInstant } from "@game-meat/domain/calendar";
 import { normalizeCode } from "@game-meat/domain/codes";
-import { readScan } from "@game-meat/domain/safety";
+import { readScan } from "@game-meat/domain/scans";
 import { jsonPage } from "../../db/json";
 import { allOf, sql } from "../../db/sql";
 import { personMatches } from "../users/queries";

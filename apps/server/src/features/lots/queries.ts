@@ -1,7 +1,7 @@
 import type { QueryOf } from "@game-meat/contract/core/route";
 import type { Lot, lotsApi } from "@game-meat/contract/lots";
 import { normalizeCode } from "@game-meat/domain/codes";
-import { readScan } from "@game-meat/domain/safety";
+import { readScan } from "@game-meat/domain/scans";
 import { jsonPage, jsonRow, jsonRows, load } from "../../db/json";
 import { allOf, type Fragment, sql, type Transaction } from "../../db/sql";
 import { summariesOf } from "../captures/queries";

@@ -2,7 +2,7 @@ import { type Lot, lotRefusals, lotsApi } from "@game-meat/contract/lots";
 import { shipmentRefusals } from "@game-meat/contract/shipments";
 import { LABEL_NEEDS } from "@game-meat/domain/lots";
 import { lotLabels } from "@game-meat/domain/print/labels";
-import { publicLotPath } from "@game-meat/domain/safety";
+import { publicLotPath } from "@game-meat/domain/scans";
 import { keysOf, listed } from "@game-meat/domain/wording";
 import { requireRevision } from "../../db/revisions";
 import { implement } from "../../http/handlers";

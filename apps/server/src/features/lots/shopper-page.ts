@@ -3,7 +3,7 @@ import { METHOD_NAMES, speciesName } from "@game-meat/domain/animals";
 import { formatDay } from "@game-meat/domain/calendar";
 import { type Content, html, trusted } from "@game-meat/domain/print/html";
 import { facts } from "@game-meat/domain/print/paper";
-import { publicLotPath } from "@game-meat/domain/safety";
+import { publicLotPath } from "@game-meat/domain/scans";
 import type { Language } from "@game-meat/domain/wording";
 import type { FastifyInstance } from "fastify";
 import { languageOf, refusalOf } from "../../http/errors";
