@@ -12,6 +12,8 @@ export interface Sheet {
 }
 
 export const A4: Sheet = { widthMm: 210, heightMm: 297, marginMm: 15, numbered: true };
+export const A4_TO_CUT: Sheet = { ...A4, marginMm: 0, numbered: false };
+export const ROLL: Sheet = { widthMm: 100, heightMm: 62, marginMm: 0, numbered: false };
 
 export interface Printable {
   title: string;

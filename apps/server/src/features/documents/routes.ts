@@ -7,7 +7,7 @@ import { found, sql } from "../../db/sql";
 import { fileLink } from "../../files/links";
 import { storeFile } from "../../files/store";
 import { implement } from "../../http/handlers";
-import { isPdf, mergePdfs } from "../../pdf/read";
+import { isPdf, mergePdfs } from "../../pdf/pages";
 import { renderPdf } from "../../pdf/render";
 import type { Services } from "../../services";
 import { requireConfirmation } from "../captures/deletion";

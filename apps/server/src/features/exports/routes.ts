@@ -6,20 +6,15 @@ import { jsonRows } from "../../db/json";
 import { sql } from "../../db/sql";
 import { zipOf } from "../../files/zip";
 import { implement } from "../../http/handlers";
-import { mergePdfs } from "../../pdf/read";
+import { mergePdfs } from "../../pdf/pages";
 import { pdfDownload, renderPdf } from "../../pdf/render";
 import { pdfOf } from "../documents/files";
 import { loadOrganization } from "../organization/queries";
+import { deliveryConfirmation } from "./delivery-confirmation";
 import { analysisSheet, paymentsSheet, purchasesSheet } from "./money-sheets";
 import { SPREADSHEET_WRITERS } from "./spreadsheet";
 import { yearlyStatement } from "./statement";
-import {
-  capturesSheet,
-  deliveryConfirmation,
-  type ReportedCapture,
-  receivedByHunterJson,
-  surveySheet,
-} from "./town-reports";
+import { capturesSheet, type ReportedCapture, receivedByHunterJson, surveySheet } from "./town-reports";
 
 const SHEETS = {
   purchases: purchasesSheet,

@@ -3,7 +3,7 @@ import type { Invite } from "@game-meat/contract/users";
 import { formatDay, japanDay } from "@game-meat/domain/calendar";
 import { formatCode } from "@game-meat/domain/codes";
 import { html } from "@game-meat/domain/print/html";
-import { A4, inGroups, printable, qrCode } from "@game-meat/domain/print/paper";
+import { A4_TO_CUT, inGroups, printable, qrCode } from "@game-meat/domain/print/paper";
 
 const WORDS = {
   ja: {
@@ -46,6 +46,6 @@ export function inviteSheets(
     t.title,
     language,
     inGroups(slips, 4).map((four) => html`<div class="page">${four}</div>`),
-    { sheet: { ...A4, marginMm: 0, numbered: false }, styles: STYLES },
+    { sheet: A4_TO_CUT, styles: STYLES },
   );
 }

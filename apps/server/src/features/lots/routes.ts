@@ -1,7 +1,6 @@
 import { type Lot, lotRefusals, lotsApi } from "@game-meat/contract/lots";
 import { shipmentRefusals } from "@game-meat/contract/shipments";
 import { LABEL_NEEDS } from "@game-meat/domain/lots";
-import { lotLabels } from "@game-meat/domain/print/labels";
 import { publicLotPath } from "@game-meat/domain/scans";
 import { keysOf, listed } from "@game-meat/domain/wording";
 import { requireRevision } from "../../db/revisions";
@@ -10,6 +9,7 @@ import { pdfDownload } from "../../pdf/render";
 import { blockedBy, requireConfirmation } from "../captures/deletion";
 import { lockCaptures } from "../captures/queries";
 import { loadOrganization } from "../organization/queries";
+import { lotLabels } from "./labels";
 import { loadPublicLot } from "./public-lot";
 import { lockLot, lotJson, lotPageJson } from "./queries";
 import { animalsOf, correctLot, createLot } from "./store";

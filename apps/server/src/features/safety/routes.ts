@@ -1,7 +1,6 @@
 import type { Capture } from "@game-meat/contract/capture-record";
 import { captureRefusals } from "@game-meat/contract/captures";
 import { type Recall, safetyApi, safetyRefusals } from "@game-meat/contract/safety";
-import { animalTag } from "@game-meat/domain/print/labels";
 import { load } from "../../db/json";
 import { columns, found, sql } from "../../db/sql";
 import { implement } from "../../http/handlers";
@@ -12,6 +11,7 @@ import { hygienePage } from "./hygiene-page";
 import { recallJson } from "./recall";
 import { recallList } from "./recall-list";
 import { condemn, holdAll, restrict, turnAway } from "./restrictions";
+import { animalTag } from "./tag";
 
 export const safetyRoutes = implement(safetyApi, {
   refuse: ({ params: { id }, body: { reason }, db }) =>

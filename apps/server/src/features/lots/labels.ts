@@ -1,12 +1,10 @@
-import { type MeatUse, type Species, speciesName } from "../animals";
-import { type Day, formatDay, formatInstant, type Instant } from "../calendar";
-import { formatCode } from "../codes";
-import { PROCESS_NAMES, type Process, STORAGE_NAMES, type Storage } from "../lots";
-import { tagPayload } from "../safety";
-import { formatKg, type Grams } from "../units";
-import type { Language } from "../wording";
-import { html } from "./html";
-import { A4, facts, inGroups, printable, qrCode } from "./paper";
+import { type MeatUse, type Species, speciesName } from "@game-meat/domain/animals";
+import { type Day, formatDay } from "@game-meat/domain/calendar";
+import { PROCESS_NAMES, type Process, STORAGE_NAMES, type Storage } from "@game-meat/domain/lots";
+import { html } from "@game-meat/domain/print/html";
+import { A4_TO_CUT, facts, inGroups, printable, qrCode, ROLL } from "@game-meat/domain/print/paper";
+import { formatKg, type Grams } from "@game-meat/domain/units";
+import type { Language } from "@game-meat/domain/wording";
 
 const WORDS = {
   ja: {
@@ -23,9 +21,6 @@ const WORDS = {
     food: "加熱用",
     petFood: "ペット用・食用不可",
     japan: "国産",
-    tag: "個体タグ",
-    receivedAt: "受入",
-    carcass: "と体",
   },
   en: {
     labels: "Labels",
@@ -41,13 +36,8 @@ const WORDS = {
     food: "Cook through",
     petFood: "Pet food only",
     japan: "Japan",
-    tag: "Tag",
-    receivedAt: "Received",
-    carcass: "Carcass",
   },
 };
-
-const ROLL = { widthMm: 100, heightMm: 62, marginMm: 0, numbered: false };
 
 const STYLES = `
 .label { display: flex; gap: 1mm; padding: 3mm; font-size: 6.5pt; line-height: 1.25; }
@@ -59,7 +49,7 @@ const STYLES = `
 .sheet { display: flex; flex-wrap: wrap; }
 .sheet .label { width: 50%; height: 74mm; padding: 6mm 7mm; }`;
 
-export interface Label {
+interface Label {
   productName: string;
   number: string;
   use: MeatUse;
@@ -108,28 +98,7 @@ export function lotLabels(lot: Label, paper: "a4" | "roll", count: number, langu
       ? inGroups(labels, 8).map((eight) => html`<div class="page sheet">${eight}</div>`)
       : labels.map((one) => html`<div class="page">${one}</div>`);
   return printable(`${t.labels} ${lot.number}`, language, pages, {
-    sheet: paper === "a4" ? { ...A4, marginMm: 0, numbered: false } : ROLL,
+    sheet: paper === "a4" ? A4_TO_CUT : ROLL,
     styles: STYLES,
   });
-}
-
-interface Tagged {
-  code: string;
-  species: Species;
-  speciesOther: string | null;
-  reception: { tagNumber: number; receivedAt: Instant; carcassGrams: Grams };
-}
-
-export function animalTag({ reception, ...animal }: Tagged, language: Language) {
-  const t = WORDS[language];
-  const tag = html`<div class="label" style="align-items:center;font-size:10pt;padding-top:8mm">
-    <div class="words">
-      <div class="strong" style="font-size:40pt;line-height:1.1">${reception.tagNumber}</div>
-      <div class="product">${speciesName(animal, language)} · ${t.carcass} ${formatKg(reception.carcassGrams)}</div>
-      <div class="small">${t.receivedAt} ${formatInstant(reception.receivedAt, language)}</div>
-      <div>${formatCode(animal.code)}</div>
-    </div>
-    ${qrCode(tagPayload(animal.code), 42)}
-  </div>`;
-  return printable(`${t.tag} ${reception.tagNumber}`, language, tag, { sheet: ROLL, styles: STYLES });
 }
