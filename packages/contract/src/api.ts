@@ -10,7 +10,7 @@ import { commonRefusals } from "./core/common-refusals";
 import type { RefusalMaker } from "./core/refusal";
 import { demoApi } from "./demo";
 import { documentRefusals, documentsApi } from "./documents";
-import { exportsApi, sheetsApi } from "./exports";
+import { exportRefusals, exportsApi, sheetsApi } from "./exports";
 import { historyApi } from "./history";
 import { importRefusals, importsApi } from "./imports";
 import { lotRefusals, lotsApi } from "./lots";
@@ -68,6 +68,7 @@ export const allRefusals = [
   authRefusals,
   captureRefusals,
   documentRefusals,
+  exportRefusals,
   importRefusals,
   lotRefusals,
   monthCloseRefusals,

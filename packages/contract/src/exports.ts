@@ -1,5 +1,6 @@
 import { ADMINS, EVERYONE } from "@game-meat/domain/roles";
 import { analysisQuery } from "./analysis";
+import { refusals } from "./core/refusal";
 import { route } from "./core/route";
 import { day, id, object, queryInteger } from "./core/shapes";
 
@@ -67,3 +68,11 @@ export const exportsApi = {
     download: "application/zip",
   }),
 };
+
+export const exportRefusals = refusals({
+  nothing_received: {
+    status: 409,
+    en: "No animal captured in this period has been received",
+    ja: "この期間に捕獲された個体の受入はありません",
+  },
+});

@@ -1,3 +1,4 @@
+// Written here because node-pg-migrate needs a second driver, and the embedded database has one connection.
 import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { MIGRATIONS_DIR } from "../paths";

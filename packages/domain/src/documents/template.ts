@@ -6,6 +6,7 @@ import { type Content, html } from "../print/html";
 import { printable, table } from "../print/paper";
 import { STANDARD_TAX_PERCENT } from "../tax";
 import { formatKg, formatYen, groupDigits, sum } from "../units";
+import type { Language } from "../wording";
 import { type Delivery, type DocumentContent, documentName, type Party, type RateTotal, roundingsOf } from "./content";
 import { DOCUMENT_WORDS } from "./words";
 
@@ -96,7 +97,7 @@ function items({ type, language, deliveries }: DocumentContent) {
   );
 }
 
-function totals({ language, taxes }: DocumentContent) {
+export function taxTable(taxes: readonly RateTotal[], language: Language, widthMm?: number) {
   const t = DOCUMENT_WORDS[language];
   const all = {
     subtotalYen: sum(taxes.map(({ subtotalYen }) => subtotalYen)),
@@ -121,7 +122,7 @@ function totals({ language, taxes }: DocumentContent) {
       figure(t.withTax, (row) => row.subtotalYen + row.taxYen),
     ],
     [...taxes, all],
-    120,
+    widthMm,
   );
 }
 
@@ -156,6 +157,6 @@ export function documentPage(content: DocumentContent) {
     <p style="margin-top:4mm">${t.lead[type]}</p>
     <div class="amount"><span>${t.amount[type]}</span><span style="font-size:17pt">${formatYen(totalYen)}</span></div>
     ${items(content)}
-    <div class="whole"><div class="totals">${totals(content)}</div>${notes(content)}</div>`;
+    <div class="whole"><div class="totals">${taxTable(content.taxes, language, 120)}</div>${notes(content)}</div>`;
   return printable(number ? `${number} ${name}` : name, language, body, { styles: STYLES });
 }

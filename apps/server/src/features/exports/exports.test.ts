@@ -73,6 +73,10 @@ test("the town's reports go by capture date, with mesh and no position", async (
   const pages = pagesOf(await p.hunter.call(exportsApi.deliveryConfirmations, { query }));
   expect(pages).toEqual([expect.stringMatching(/1 in all.*架空町\s+5339354/s)]);
   expect(JSON.stringify([captures, pages])).not.toMatch(/35\.65|139\.74|架空の沢/);
+  const monthOfReception = { query: { from: "2026-11-01", to: "2026-11-30" } };
+  await expect(p.hunter.call(exportsApi.deliveryConfirmations, monthOfReception)).rejects.toMatchObject({
+    code: "nothing_received",
+  });
 });
 
 test("a hunter gets the year's statement and PDFs in one download", async ({ p }) => {
@@ -82,6 +86,6 @@ test("a hunter gets the year's statement and PDFs in one download", async ({ p }
   const files = unzipSync(await p.hunter.call(exportsApi.yearArchive, { params: p.hunter, query: { year: 2026 } }));
   expect(Object.keys(files)).toEqual(["Statement for 2026.pdf", `${number}.pdf`]);
   expect(textOf(files["Statement for 2026.pdf"])).toMatch(
-    /Nov 2026\s+1\s+6\.5 kg\s+¥14,580.*Unpaid at the end\s+¥14,580/s,
+    /Nov 2026\s+1\s+6\.5 kg\s+¥14,580.*At 8%\s+¥13,500\s+¥1,080\s+¥14,580.*Unpaid at the end\s+¥14,580/s,
   );
 });

@@ -1,6 +1,5 @@
 import { Readable } from "node:stream";
-import { documentRefusals } from "@game-meat/contract/documents";
-import { exportsApi, type SheetFormat, type SheetName, sheetRoutes } from "@game-meat/contract/exports";
+import { exportRefusals, exportsApi, type SheetFormat, type SheetName, sheetRoutes } from "@game-meat/contract/exports";
 import { yearPeriod } from "@game-meat/domain/calendar";
 import { jsonRows } from "../../db/json";
 import { sql } from "../../db/sql";
@@ -12,7 +11,7 @@ import { pdfOf } from "../documents/files";
 import { loadOrganization } from "../organization/queries";
 import { deliveryConfirmation } from "./delivery-confirmation";
 import { analysisSheet, paymentsSheet, purchasesSheet } from "./money-sheets";
-import { SPREADSHEET_WRITERS } from "./spreadsheet";
+import { sheetDownload } from "./spreadsheet";
 import { yearlyStatement } from "./statement";
 import { capturesSheet, type ReportedCapture, receivedByHunterJson, surveySheet } from "./town-reports";
 
@@ -33,10 +32,7 @@ export const spreadsheetRoutes = (Object.keys(SHEETS) as SheetName[]).flatMap((n
           // Read before the stream starts, while a lost account can still be answered with a refusal.
           const organization = await loadOrganization(db);
           const language = /^(ja|en)/.test(request.headers["accept-language"] ?? "") ? asked : organization.language;
-          const content = Readable.from(SPREADSHEET_WRITERS[format](SHEETS[name]({ db, language }, query)), {
-            objectMode: false,
-          });
-          return { content, fileName: `${name}_${query.from}_${query.to}.${format}` };
+          return sheetDownload(`${name}_${query.from}_${query.to}`, format, SHEETS[name]({ db, language }, query));
         },
       },
     ),
@@ -49,7 +45,7 @@ export const exportRoutes = implement(exportsApi, {
       db.load<ReportedCapture[]>(receivedByHunterJson(query, query.hunterId)),
       loadOrganization(db),
     ]);
-    if (captures.length === 0) throw documentRefusals.empty_period();
+    if (captures.length === 0) throw exportRefusals.nothing_received();
     const hunters = [...new Set(captures.map(({ hunterId }) => hunterId))];
     const content = await mergePdfs(hunters, (id) =>
       renderPdf(

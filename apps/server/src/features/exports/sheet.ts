@@ -1,9 +1,13 @@
-import { addDays, earlierOf, type Period } from "@game-meat/domain/calendar";
+import { addDays, type Day, earlierOf, type Period } from "@game-meat/domain/calendar";
 import type { Language } from "@game-meat/domain/wording";
 import type { ActorDatabase } from "../../db/database";
 import { jsonRows } from "../../db/json";
 import type { Fragment } from "../../db/sql";
-import type { Cell, Rows } from "./spreadsheet";
+
+export type Cell = string | number | { day: Day } | null;
+
+/** The heading first, then the rows, in batches. */
+export type Rows = AsyncIterable<Cell[][]>;
 
 export interface SheetContext {
   db: ActorDatabase;

@@ -1,75 +1,11 @@
-// Written here because the well-kept xlsx libraries build the whole sheet in memory.
-import type { Day } from "@game-meat/domain/calendar";
-import { html } from "@game-meat/domain/print/html";
-import { zipOf } from "../../files/zip";
+import { Readable } from "node:stream";
+import type { SheetFormat } from "@game-meat/contract/exports";
+import type { Download } from "../../http/handlers";
+import { csv } from "./csv";
+import type { Rows } from "./sheet";
+import { xlsx } from "./xlsx";
 
-export type Cell = string | number | { day: Day } | null;
-
-/** The heading first, then the rows, in batches. */
-export type Rows = AsyncIterable<Cell[][]>;
-
-function csvCell(cell: Cell) {
-  if (typeof cell !== "string") return typeof cell === "number" ? cell : (cell?.day ?? "");
-  // Excel would run text that starts like a formula, in full width too.
-  const text = /^[\s　]*[=+\-@＝＋－＠]|^[\t\r]/.test(cell) ? `'${cell}` : cell;
-  return /[",\r\n]/.test(text) ? `"${text.replace(/"/g, '""')}"` : text;
-}
-
-/** The byte-order mark is how Excel knows that it is UTF-8. */
-async function* csv(rows: Rows) {
-  yield "\uFEFF";
-  for await (const batch of rows) yield batch.map((row) => `${row.map(csvCell).join(",")}\r\n`).join("");
-}
-
-const XML = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
-const SCHEMAS = "http://schemas.openxmlformats.org";
-const MAIN = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
-const partType = (name: string, type: string) =>
-  `<Override PartName="/xl/${name}.xml" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.${type}+xml"/>`;
-const relations = (...pairs: [type: string, target: string][]) =>
-  `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${pairs
-    .map(
-      ([type, target]) =>
-        `<Relationship Id="${type}" Type="${SCHEMAS}/officeDocument/2006/relationships/${type}" Target="${target}"/>`,
-    )
-    .join("")}</Relationships>`;
-
-const FIXED_PARTS = {
-  "[Content_Types].xml": `<Types xmlns="${SCHEMAS}/package/2006/content-types"><Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>${partType("workbook", "sheet.main")}${partType("styles", "styles")}${partType("worksheets/sheet1", "worksheet")}</Types>`,
-  "_rels/.rels": relations(["officeDocument", "xl/workbook.xml"]),
-  "xl/_rels/workbook.xml.rels": relations(["worksheet", "worksheets/sheet1.xml"], ["styles", "styles.xml"]),
-  "xl/workbook.xml": `<workbook ${MAIN} xmlns:r="${SCHEMAS}/officeDocument/2006/relationships"><sheets><sheet name="Sheet1" sheetId="1" r:id="worksheet"/></sheets></workbook>`,
-  // Style 1 is a date.
-  "xl/styles.xml": `<styleSheet ${MAIN}><fonts><font><sz val="11"/></font></fonts><fills><fill><patternFill patternType="none"/></fill></fills><borders><border/></borders><cellStyleXfs><xf/></cellStyleXfs><cellXfs><xf/><xf numFmtId="14" applyNumberFormat="1"/></cellXfs></styleSheet>`,
-};
-
-const EXCEL_EPOCH = Date.parse("1899-12-30");
-
-function xlsxCell(cell: Cell, column: number, row: number) {
-  const at = `r="${String.fromCharCode(65 + column)}${row}"`;
-  if (cell === null) return "";
-  if (typeof cell === "number") return `<c ${at}><v>${cell}</v></c>`;
-  if (typeof cell === "string")
-    return `<c ${at} t="inlineStr"><is><t xml:space="preserve">${html`${cell}`.text}</t></is></c>`;
-  return `<c ${at} s="1"><v>${(Date.parse(cell.day) - EXCEL_EPOCH) / 86_400_000}</v></c>`;
-}
-
-async function* worksheet(rows: Rows) {
-  const frozenHeading =
-    '<sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" state="frozen"/></sheetView></sheetViews>';
-  yield `${XML}<worksheet ${MAIN}>${frozenHeading}<cols><col min="1" max="26" width="17" customWidth="1"/></cols><sheetData>`;
-  let row = 0;
-  for await (const batch of rows)
-    yield batch
-      .map((cells) => `<row r="${++row}">${cells.map((cell, column) => xlsxCell(cell, column, row)).join("")}</row>`)
-      .join("");
-  yield "</sheetData></worksheet>";
-}
-
-const xlsx = (rows: Rows) =>
-  zipOf([
-    ...Object.entries(FIXED_PARTS).map(([name, xml]) => ({ name, content: [XML + xml] })),
-    { name: "xl/worksheets/sheet1.xml", content: worksheet(rows) },
-  ]);
-
-export const SPREADSHEET_WRITERS = { csv, xlsx };
+export const sheetDownload = (name: string, format: SheetFormat, rows: Rows): Download => ({
+  content: Readable.from({ csv, xlsx }[format](rows), { objectMode: false }),
+  fileName: `${name}.${format}`,
+});

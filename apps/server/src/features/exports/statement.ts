@@ -1,6 +1,8 @@
 import type { Totals } from "@game-meat/contract/history";
 import type { User } from "@game-meat/contract/users";
 import { formatMonth, yearPeriod } from "@game-meat/domain/calendar";
+import type { RateTotal } from "@game-meat/domain/documents/content";
+import { taxTable } from "@game-meat/domain/documents/template";
 import { DOCUMENT_WORDS } from "@game-meat/domain/documents/words";
 import { html } from "@game-meat/domain/print/html";
 import { facts, printable, table } from "@game-meat/domain/print/paper";
@@ -44,7 +46,6 @@ const WORDS = {
 };
 
 type MonthTotals = Totals & { month: string | null };
-type Rate = { percent: number; subtotalYen: number; totalYen: number };
 
 export async function yearlyStatement(db: ActorDatabase, hunterId: string, year: number) {
   const { from, to } = yearPeriod(year);
@@ -56,14 +57,14 @@ export async function yearlyStatement(db: ActorDatabase, hunterId: string, year:
   const { group, format } = periodOf("month");
   const { months, rates, openingYen, paidYen } = await db.load<{
     months: MonthTotals[];
-    rates: Rate[];
+    rates: RateTotal[];
     openingYen: number;
     paidYen: number;
   }>(
     jsonRow(sql`
       select ${jsonRows(sql`select to_char(${group}, ${format}) as month, ${totalColumns()} from ${ofYear()} group by rollup (${group}) order by 1`)} as months,
         ${jsonRows(sql`
-          select d.tax_percent as percent, sum(d.subtotal_yen) as "subtotalYen", sum(d.total_yen) as "totalYen"
+          select d.tax_percent as "ratePercent", sum(d.subtotal_yen) as "subtotalYen", sum(d.total_yen - d.subtotal_yen) as "taxYen"
           from ${ofYear()} where d.tax_percent is not null group by 1 order by 1`)} as rates,
         (select coalesce(sum(d.total_yen), 0) from ${deliveries(sql`hunter_id = ${hunterId} and received_on < ${from}`)})
           - (select coalesce(sum(yen), 0) from payments where hunter_id = ${hunterId} and paid_on < ${from}) as "openingYen",
@@ -72,7 +73,7 @@ export async function yearlyStatement(db: ActorDatabase, hunterId: string, year:
 
   const t = { ...DOCUMENT_WORDS[language], ...WORDS[language] };
   const salesYen = months.at(-1)?.totalYen ?? 0;
-  const figure = <Row>(title: string, cell: (row: Row) => string | number) => ({
+  const figure = (title: string, cell: (row: MonthTotals) => string | number) => ({
     title,
     width: 25,
     figure: true,
@@ -104,16 +105,7 @@ export async function yearlyStatement(db: ActorDatabase, hunterId: string, year:
       ],
       months,
     )}
-    <h2>${t.rates}</h2>
-    ${table<Rate>(
-      [
-        { title: t.rate, width: 25, cell: ({ percent }) => t.atRate(percent) },
-        figure(t.subtotal, ({ subtotalYen }) => formatYen(subtotalYen)),
-        figure(t.tax, ({ subtotalYen, totalYen }) => formatYen(totalYen - subtotalYen)),
-        figure(t.withTax, ({ totalYen }) => formatYen(totalYen)),
-      ],
-      rates,
-    )}
+    <h2>${t.rates}</h2>${taxTable(rates, language)}
     <h2>${t.money}</h2>${facts(money, 90)}<p class="small">${t.note}</p>`,
   );
 }

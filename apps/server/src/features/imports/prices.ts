@@ -4,7 +4,7 @@ import { SPECIES, SPECIES_NAMES, type Species } from "@game-meat/domain/animals"
 import { MAX_YEN_PER_KG } from "@game-meat/domain/price";
 import { parseYen } from "@game-meat/domain/units";
 import type { Language, Wording } from "@game-meat/domain/wording";
-import type { Cell } from "../exports/spreadsheet";
+import type { Cell } from "../exports/sheet";
 import { headingKey, looseKey, readTable } from "./read-table";
 
 const HEADINGS = { species: { en: "Species", ja: "獣種" }, part: { en: "Part", ja: "部位" } };

@@ -6,7 +6,8 @@ import type { ActorDatabase } from "../../db/database";
 import { implement } from "../../http/handlers";
 import { pdfDownload } from "../../pdf/render";
 import { createInvite, showInvite } from "../auth/invites";
-import { type Cell, SPREADSHEET_WRITERS } from "../exports/spreadsheet";
+import type { Cell } from "../exports/sheet";
+import { sheetDownload } from "../exports/spreadsheet";
 import { loadOrganization } from "../organization/queries";
 import { priceListJson } from "../prices/queries";
 import { byReading } from "../users/queries";
@@ -19,10 +20,7 @@ const MAX_INVITES = 1000;
 
 const todaysPrices = (db: ActorDatabase) => db.load<PriceList>(priceListJson(japanDay(Date.now())));
 
-const workbook = (fileName: string, rows: Cell[][]) => ({
-  fileName,
-  content: Readable.from(SPREADSHEET_WRITERS.xlsx(Readable.from([rows])), { objectMode: false }),
-});
+const template = (name: string, rows: Cell[][]) => sheetDownload(name, "xlsx", Readable.from([rows]));
 
 export const importRoutes = implement(importsApi, {
   async hunters({ query: { commit }, body, db, language }) {
@@ -46,12 +44,12 @@ export const importRoutes = implement(importsApi, {
 
   async huntersTemplate({ db, language }) {
     await db.verify();
-    return workbook("hunters.xlsx", [Object.values(HEADINGS).map(([ja = "", en = ""]) => ({ ja, en })[language])]);
+    return template("hunters", [Object.values(HEADINGS).map(([ja = "", en = ""]) => ({ ja, en })[language])]);
   },
 
   prices: async ({ body, db, language }) => readPrices(body, await todaysPrices(db), language),
 
-  pricesTemplate: async ({ db, language }) => workbook("prices.xlsx", priceGrid(await todaysPrices(db), language)),
+  pricesTemplate: async ({ db, language }) => template("prices", priceGrid(await todaysPrices(db), language)),
 
   async inviteSheets({ db, services }) {
     const invited = await db.transaction(async (tx) => {

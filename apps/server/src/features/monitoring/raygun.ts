@@ -1,5 +1,5 @@
-// Raygun's own packages add the machine's name or a device id, and log or store what fails to send. So this posts to
-// its API directly, and a report holds nothing but what is listed here.
+// The raygun package adds the machine's name, and prints every report that fails to send, with no way to silence it.
+// So this posts to Raygun's API directly, and a report holds nothing but what is listed here.
 import { framesOf } from "@game-meat/domain/stack-frames";
 import type { Settings } from "../../settings";
 import { VERSION } from "../../version";
