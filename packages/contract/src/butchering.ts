@@ -1,7 +1,7 @@
 import { ADMINS, STAFF } from "@game-meat/domain/roles";
 import { capture } from "./capture-record";
 import { route } from "./core/route";
-import { grams, gramsOrZero, id, listOf, pastInstant, revision, text } from "./core/shapes";
+import { grams, gramsOrZero, id, listOf, pastInstant, revision, typedConfirmation } from "./core/shapes";
 
 export const butcheringApi = {
   save: route({
@@ -22,7 +22,7 @@ export const butcheringApi = {
     path: "/captures/:id/butchering",
     roles: ADMINS,
     summary: "Delete a butchering, which returns the capture to graded. confirm is the capture's code",
-    query: { confirm: text(200) },
+    query: typedConfirmation,
     reply: capture,
   }),
 };

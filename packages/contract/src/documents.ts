@@ -24,6 +24,7 @@ import {
   queryInteger,
   text,
   totalYen,
+  typedConfirmation,
 } from "./core/shapes";
 
 export const MAX_DELIVERIES = 2000;
@@ -194,7 +195,7 @@ export const documentsApi = {
     path: "/documents/:id",
     roles: ADMINS,
     summary: "Take a document off the lists. Its number and file are kept. confirm is its number",
-    query: { confirm: text(200) },
+    query: typedConfirmation,
   }),
 };
 

@@ -1,6 +1,7 @@
 import { MEAT_USES, METHODS, SPECIES } from "@game-meat/domain/animals";
 import { PROCESS_NAMES, STORAGE_NAMES } from "@game-meat/domain/lots";
 import { ADMINS, STAFF } from "@game-meat/domain/roles";
+import { MAX_GRAMS } from "@game-meat/domain/units";
 import { captureSummary } from "./capture-record";
 import { refusals } from "./core/refusal";
 import { route } from "./core/route";
@@ -24,6 +25,7 @@ import {
   text,
   totalGrams,
   totalYen,
+  typedConfirmation,
 } from "./core/shapes";
 
 const lotFields = object({
@@ -38,7 +40,7 @@ const lotFields = object({
   "metalDetected?": "boolean",
 });
 
-export const lotSummary = object({
+const lotSummary = object({
   id,
   number: "string",
   productName: "string",
@@ -134,7 +136,7 @@ export const lotsApi = {
     path: "/lots/:id",
     roles: ADMINS,
     summary: "Delete a lot that has not shipped. confirm is its number",
-    query: { confirm: text(200) },
+    query: typedConfirmation,
   }),
   labels: route({
     method: "GET",
@@ -142,7 +144,7 @@ export const lotsApi = {
     roles: STAFF,
     summary:
       "Labels on A4 sheets of eight, or on a 62 × 100 mm roll. grams is each pack's weight; the lot's by default",
-    query: { paper: oneOf(["a4", "roll"]), "count?": queryInteger(1, 200), "grams?": queryInteger(1, 500_000) },
+    query: { paper: oneOf(["a4", "roll"]), "count?": queryInteger(1, 200), "grams?": queryInteger(1, MAX_GRAMS) },
     download: "application/pdf",
   }),
   forShoppers: route({

@@ -1,6 +1,6 @@
 import { EVERYONE } from "@game-meat/domain/roles";
 import { route } from "./core/route";
-import { queryInteger, text } from "./core/shapes";
+import { signedLink } from "./core/shapes";
 
 export const MAX_ZOOM = 18;
 
@@ -17,7 +17,7 @@ export const mapApi = {
     path: "/map/tiles/:z/:x/:y",
     roles: "public",
     summary: "A map tile, through this server so that its provider cannot tell who looked where",
-    query: { expires: queryInteger(0, Number.MAX_SAFE_INTEGER), signature: text(100) },
+    query: signedLink,
     download: "image/png",
   }),
 };

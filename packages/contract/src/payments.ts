@@ -22,6 +22,7 @@ import {
   revision,
   text,
   totalYen,
+  typedConfirmation,
 } from "./core/shapes";
 import { MAX_DELIVERIES } from "./documents";
 
@@ -105,7 +106,7 @@ export const paymentsApi = {
     path: "/payments/:id",
     roles: ADMINS,
     summary: "Delete a payment. confirm is its amount in digits",
-    query: { confirm: text(200) },
+    query: typedConfirmation,
   }),
   balance: route({
     method: "GET",

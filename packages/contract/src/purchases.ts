@@ -3,7 +3,7 @@ import type { Yen } from "@game-meat/domain/units";
 import { capture } from "./capture-record";
 import { refusals } from "./core/refusal";
 import { route } from "./core/route";
-import { filledText, grams, id, integer, listOf, pastInstant, revision, text, yen } from "./core/shapes";
+import { filledText, grams, id, integer, listOf, pastInstant, revision, typedConfirmation, yen } from "./core/shapes";
 
 export const MAX_ADJUSTMENT_YEN: Yen = 1_000_000;
 
@@ -32,7 +32,7 @@ export const purchasesApi = {
     path: "/captures/:id/purchase",
     roles: ADMINS,
     summary: "Delete a purchase, which returns the capture to received. confirm is the capture's code",
-    query: { confirm: text(200) },
+    query: typedConfirmation,
     reply: capture,
   }),
 };

@@ -18,6 +18,7 @@ import {
   queryInteger,
   revision,
   text,
+  typedConfirmation,
   yen,
 } from "./core/shapes";
 
@@ -91,7 +92,7 @@ export const receptionsApi = {
     path: "/captures/:id/reception",
     roles: ADMINS,
     summary: "Delete a reception, which returns the capture to registered. confirm is the capture's code",
-    query: { confirm: text(200) },
+    query: typedConfirmation,
     reply: capture,
   }),
 };

@@ -8,6 +8,7 @@ import { lot } from "./lots";
 import { MAX_ADJUSTMENT_YEN } from "./purchases";
 
 const reason = filledText(300);
+const deduction = integer(0, MAX_ADJUSTMENT_YEN);
 
 const recall = object({
   /** The animal in question, or all of the lot's. */
@@ -41,7 +42,7 @@ export const safetyApi = {
     path: "/captures/:id/condemnations",
     roles: STAFF,
     summary: "Condemn an animal, or with grams a part of it. deductYen comes off its price, before tax",
-    body: { reason, "grams?": grams, "deductYen?": integer(0, MAX_ADJUSTMENT_YEN) },
+    body: { reason, "grams?": grams, "deductYen?": deduction },
     reply: capture,
   }),
   close: route({
@@ -54,7 +55,7 @@ export const safetyApi = {
       "result?": keyOf(RESULT_NAMES),
       "note?": text(300),
       "condemn?": "boolean",
-      "deductYen?": integer(0, MAX_ADJUSTMENT_YEN),
+      "deductYen?": deduction,
     },
     reply: capture,
   }),

@@ -1,7 +1,7 @@
 import { ADMINS, STAFF } from "@game-meat/domain/roles";
 import { refusals } from "./core/refusal";
 import { route } from "./core/route";
-import { filledText, grams, object, pageOf, pastDay, revision, text } from "./core/shapes";
+import { filledText, grams, object, pageOf, pastDay, revision, text, typedConfirmation } from "./core/shapes";
 import { lot } from "./lots";
 
 const shipmentFields = object({ buyerName: filledText(100), "buyerContact?": text(200), shippedOn: pastDay, grams });
@@ -28,7 +28,7 @@ export const shipmentsApi = {
     path: "/shipments/:id",
     roles: ADMINS,
     summary: "Delete a shipment. confirm is its lot's number",
-    query: { confirm: text(200) },
+    query: typedConfirmation,
     reply: lot,
   }),
   buyers: route({

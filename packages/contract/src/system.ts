@@ -1,6 +1,6 @@
 import { refusals } from "./core/refusal";
 import { route } from "./core/route";
-import { queryInteger, text } from "./core/shapes";
+import { signedLink, text } from "./core/shapes";
 
 export const systemApi = {
   health: route({
@@ -28,7 +28,7 @@ export const systemApi = {
     path: "/files/:folder/:name",
     roles: "public",
     summary: "A photo or PDF, by a time-limited link from another route",
-    query: { expires: queryInteger(0, Number.MAX_SAFE_INTEGER), signature: text(100), "saveAs?": text(200) },
+    query: { ...signedLink, "saveAs?": text(200) },
     download: "application/octet-stream",
   }),
 };

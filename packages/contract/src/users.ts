@@ -66,7 +66,7 @@ const user = object({
 });
 export type User = Infer<typeof user>;
 
-export const invite = object({ code: "string", url: "string", expiresAt: instant });
+const invite = object({ code: "string", url: "string", expiresAt: instant });
 export type Invite = Infer<typeof invite>;
 
 export const usersApi = {

@@ -38,7 +38,7 @@ export const SIGNS = {
   otherSign: sign("Any other clear abnormality", "その他の明らかな異常"),
 };
 
-export const HAND_OVER = {
+const HAND_OVER = {
   licence: { en: "Licence number", ja: "狩猟免許番号", answers: "text", usual: true },
   health: {
     en: "Your health",

@@ -5,7 +5,7 @@ import { divideDown, type Grams, sum, type Yen } from "./units";
 export const MAX_YEN_PER_KG: Yen = 100_000;
 
 /** The ranks, parts, prices and tax rates that apply to one purchase. */
-export interface PriceTerms {
+interface PriceTerms {
   ranks: readonly { id: string; name: string; use: MeatUse; active: boolean }[];
   partTypes: readonly { id: string; name: string; species: Species; wholeCarcass: boolean; active: boolean }[];
   prices: readonly { rankId: string; partTypeId: string; yenPerKg: Yen }[];
@@ -19,7 +19,7 @@ export interface Grading {
   adjustments?: readonly { label: string; yen: Yen }[];
 }
 
-export interface GradedAnimal {
+interface GradedAnimal {
   species: Species;
   carcassGrams: Grams;
   /** The purchase being corrected, whose retired rank and parts stay usable. */
@@ -48,7 +48,7 @@ export type QuoteRefusal =
     }
   | { code: "missing_price"; rank: string; part: string };
 
-export const lineAmount = (grams: Grams, yenPerKg: Yen): Yen => divideDown(grams * yenPerKg, 1000);
+const lineAmount = (grams: Grams, yenPerKg: Yen): Yen => divideDown(grams * yenPerKg, 1000);
 
 /** Prices a grading. The screen previews with this and the server decides with it. */
 export function quotePurchase(terms: PriceTerms, animal: GradedAnimal, grading: Grading): Quote | QuoteRefusal {

@@ -38,7 +38,7 @@ interface Reconfirmation extends Pick<Question, "confirmLabel" | "alternative"> 
   annotate?(rows: SummaryRow[]): SummaryRow[];
 }
 
-export interface RecordFormOptions<Values, R extends Route> {
+interface RecordFormOptions<Values, R extends Route> {
   route: R;
   /** Names the draft, per record: `reception ${id}`. Null for a form that holds a password. */
   draft: string | null;

@@ -24,7 +24,7 @@ export const menuFor = (role: Role) =>
     )
     .sort((a, b) => a.order - b.order);
 
-export type MenuItem = ReturnType<typeof menuFor>[number];
+type MenuItem = ReturnType<typeof menuFor>[number];
 
 export const inSections = (menu: MenuItem[]) =>
   Object.entries(MENU_SECTIONS)

@@ -1,6 +1,6 @@
 import type { Language, Wording } from "@game-meat/domain/wording";
 
-export interface RefusalDefinition extends Wording {
+interface RefusalDefinition extends Wording {
   status: number;
   /** The body field that the message belongs beside. */
   field?: string;
@@ -9,7 +9,7 @@ export interface RefusalDefinition extends Wording {
 }
 
 /** Values for a message's {placeholders}, and whatever else a caller can act on. */
-export type Details = Record<string, unknown>;
+type Details = Record<string, unknown>;
 
 export interface ErrorBody {
   code: string;

@@ -17,7 +17,7 @@ import { type Grams, MAX_GRAMS, MAX_YEN, type Yen } from "@game-meat/domain/unit
 import { keysOf, type Parsed, type Wording } from "@game-meat/domain/wording";
 import type { Traversal, type } from "arktype";
 
-export type Shape<T> = type.cast<T>;
+type Shape<T> = type.cast<T>;
 export type Infer<Definition> = type.infer<Definition>;
 
 /** Names the type of a definition that is built at run time. */
@@ -119,6 +119,10 @@ export const person = object({ id, displayName: "string" });
 export const queryInteger = (min: number, max: number) =>
   yielding<number>(["string.integer.parse", "|>", integer(min, max)]);
 export const queryFlag = yielding<boolean>(["'true' | 'false'", "=>", (flag: string) => flag === "true"]);
+
+/** What an administrator typed to prove which record they mean to delete. */
+export const typedConfirmation = object({ confirm: text(200) });
+export const signedLink = object({ expires: queryInteger(0, Number.MAX_SAFE_INTEGER), signature: text(100) });
 
 export const pageQuery = object({ "cursor?": yielding<string>(/^[\w-]{1,400}$/), "limit?": queryInteger(1, 200) });
 export type PageQuery = Infer<typeof pageQuery>;

@@ -32,7 +32,7 @@ function explain(issue: ArkError): Wording {
   }
 }
 
-export type Validated<T> = { value: T; problems?: undefined } | { problems: Record<string, Wording> };
+type Validated<T> = { value: T; problems?: undefined } | { problems: Record<string, Wording> };
 
 const MAX_PROBLEMS = 50;
 

@@ -7,7 +7,7 @@ import { COLUMNS, MAIN_COLUMNS, TABLES } from "./vocabulary";
 
 type Row = Record<string, unknown>;
 
-export interface Change {
+interface Change {
   table: string;
   action: "insert" | "update" | "delete";
   user: { displayName: string } | null;

@@ -16,7 +16,7 @@ import { CONDITION_NAMES, INSPECTION_NAMES, RESTRICTION_NAMES, RESULT_NAMES, TES
 import type { Wording } from "../wording";
 import { ACCOUNT_TYPE_NAMES } from "../zengin";
 
-export type Kind =
+type Kind =
   | "text"
   | "grams"
   | "yen"
@@ -33,7 +33,7 @@ export type Kind =
   | "hygiene"
   | Record<string, Wording>;
 
-export interface TableWords extends Wording {
+interface TableWords extends Wording {
   /** The columns that say which record it is. */
   namedBy: string[];
 }
@@ -212,32 +212,3 @@ export const COLUMNS: Record<string, Wording & { kind: Kind }> = {
   closing_note: column("Note", "解除時のメモ"),
   closed_at: column("Closed at", "解除日時", "instant"),
 };
-
-const BOOKKEEPING = [
-  "id",
-  "org_id",
-  "content",
-  "payment_id",
-  "version_id",
-  "purchase_id",
-  "revision",
-  "created_at",
-  "updated_at",
-  "saved_order",
-  "public_code",
-];
-const DERIVED = [
-  "received_on",
-  "left_grams",
-  "mesh_override",
-  "from_stock",
-  "placed_at",
-  "qualified",
-  "first_day",
-  "last_day",
-  "issued_at",
-  "confirmed_at",
-];
-
-/** What would add nothing to the sentence, which already tells who did it and when. */
-export const isUnspoken = (name: string) => /_(by|key)$/.test(name) || [...BOOKKEEPING, ...DERIVED].includes(name);

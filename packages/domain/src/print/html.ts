@@ -1,5 +1,5 @@
 /** Markup that is safe to place in a page. Only `html` and `trusted` make one. */
-export class Html {
+class Html {
   constructor(readonly text: string) {}
 }
 

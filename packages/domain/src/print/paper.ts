@@ -3,7 +3,7 @@ import { qrPath } from "../qr";
 import type { Language } from "../wording";
 import { type Content, html, trusted } from "./html";
 
-export interface Sheet {
+interface Sheet {
   widthMm: number;
   heightMm: number;
   marginMm: number;

@@ -1,6 +1,6 @@
 import { changeLogApi } from "@game-meat/contract/change-log";
 import { describeChange } from "@game-meat/domain/change-log/describe";
-import { COLUMNS, isUnspoken, TABLES } from "@game-meat/domain/change-log/vocabulary";
+import { COLUMNS, TABLES } from "@game-meat/domain/change-log/vocabulary";
 import { formatCode } from "@game-meat/domain/codes";
 import { expect } from "vitest";
 import { test } from "../../../../../testing/server";
@@ -24,6 +24,35 @@ test("the log is one organization's, filters by day, and holds no secret", async
   expect(JSON.stringify(rows)).not.toMatch(/argon2|hash|token/);
   expect((await p.admin.call(changeLogApi.list, { query: { to: "2026-01-01" } })).items).toEqual([]);
 });
+
+const BOOKKEEPING = [
+  "id",
+  "org_id",
+  "content",
+  "payment_id",
+  "version_id",
+  "purchase_id",
+  "revision",
+  "created_at",
+  "updated_at",
+  "saved_order",
+  "public_code",
+];
+const DERIVED = [
+  "received_on",
+  "left_grams",
+  "mesh_override",
+  "from_stock",
+  "placed_at",
+  "qualified",
+  "first_day",
+  "last_day",
+  "issued_at",
+  "confirmed_at",
+];
+
+/** What would add nothing to the sentence, which already tells who did it and when. */
+const isUnspoken = (name: string) => /_(by|key)$/.test(name) || [...BOOKKEEPING, ...DERIVED].includes(name);
 
 test("every logged table and column has words", async ({ server }) => {
   const logged = await server.services.pool`

@@ -2,7 +2,7 @@ import type { Language } from "@game-meat/domain/wording";
 import { columns, found, type Transaction } from "../../db/sql";
 import { addStarterCatalogue } from "../prices/starters";
 
-export interface NewOrganization {
+interface NewOrganization {
   name: string;
   language: Language;
   address?: string;

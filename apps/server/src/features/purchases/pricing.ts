@@ -8,7 +8,7 @@ import { load } from "../../db/json";
 import type { Transaction } from "../../db/sql";
 import { priceListJson, versionIdOn } from "../prices/queries";
 
-export interface Delivery {
+interface Arrival {
   receivedAt: Instant;
   carcassGrams: Grams;
 }
@@ -22,7 +22,7 @@ export type PricedGrading = Grading & Quote & { priceVersionId: string };
 export async function priceGrading(
   tx: Transaction,
   capture: Capture,
-  delivery: Delivery,
+  delivery: Arrival,
   grading: Grading & { reprice?: boolean },
 ): Promise<PricedGrading> {
   const { species, purchase: previous, reception } = capture;

@@ -6,7 +6,7 @@ import { STATUS_NAMES, speciesName } from "@game-meat/domain/animals";
 import { formatDay, formatInstant, japanDay } from "@game-meat/domain/calendar";
 import { formatCode } from "@game-meat/domain/codes";
 import { html } from "@game-meat/domain/print/html";
-import { printable, table } from "@game-meat/domain/print/paper";
+import { type PrintColumn, printable, table } from "@game-meat/domain/print/paper";
 import { CONDITION_NAMES } from "@game-meat/domain/safety";
 import { formatKg } from "@game-meat/domain/units";
 
@@ -57,7 +57,7 @@ const WORDS = {
 
 export function recallList({ origins, lots, sameDay }: Recall, { name, language }: Organization) {
   const t = WORDS[language];
-  const section = <Row>(title: string, columns: Parameters<typeof table<Row>>[0], rows: Row[]) =>
+  const section = <Row>(title: string, columns: PrintColumn<Row>[], rows: Row[]) =>
     html`<h2>${title}</h2>${rows.length > 0 ? table(columns, rows) : html`<p>${t.none}</p>`}`;
 
   const animals = (title: string, rows: CaptureSummary[]) =>
