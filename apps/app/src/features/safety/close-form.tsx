@@ -52,6 +52,11 @@ export function CloseForm({
         { label: t.note, value: values.note },
         ...(condemns(values) ? deductionRows(capture, values, language) : []),
       ],
+      review: () => ({
+        warnings: [
+          kind === "condemnation" && capture.purchase?.adjustments.some(({ yen }) => yen < 0) && t.deductionStays,
+        ],
+      }),
     },
     onSaved({ condition, status }) {
       onClose();
