@@ -1,5 +1,7 @@
 // The Japanese Bankers Association's bulk transfer file (総合振込): records of 120 single-byte characters.
+
 import type { Day } from "./calendar";
+import { normalizeCode } from "./codes";
 import { sum, type Yen } from "./units";
 import type { Parsed, Wording } from "./wording";
 
@@ -36,7 +38,9 @@ const toKatakana = (text: string) => text.replace(/[ぁ-ゖ]/g, (kana) => String
 
 /** A name as banks spell it. Decomposing gives each voicing mark a byte of its own. */
 export function bankSpelling(name: string): Parsed<string> {
-  const spelled = [...toKatakana(name.normalize("NFKD")).toUpperCase().trim()]
+  // A mark that was typed by itself, as in カ゛, decomposes with a space before it.
+  const decomposed = name.normalize("NFKD").replace(/ (?=\p{M})/gu, "");
+  const spelled = [...toKatakana(decomposed).toUpperCase().trim()]
     .map((character) => SPELLINGS.get(character) ?? character)
     .join("");
   const stranger = [...spelled].find(
@@ -55,7 +59,7 @@ export function bankSpelling(name: string): Parsed<string> {
 export const parseDigits =
   (least: number, most: number) =>
   (text: string): Parsed<string> => {
-    const digits = text.normalize("NFKC").replace(/[\s-]/g, "");
+    const digits = normalizeCode(text);
     const length = least === most ? most : `${least}–${most}`;
     return new RegExp(`^\\d{${least},${most}}$`).test(digits)
       ? { value: digits.padStart(most, "0") }

@@ -21,6 +21,7 @@ test.for([
   ["ヨーコ", "ﾖ-ｺ"],
   ["かくう　がんぽ", "ｶｸｳ ｶﾞﾝﾎﾟ"],
   ["カヲル（ａ１）", "ｶｵﾙ(A1)"],
+  ["ケ゛ンホ゜", "ｹﾞﾝﾎﾟ"],
   ["ｳﾞｨｰ", "ｳﾞｲ-"],
 ])("banks spell %s as %s", ([name, spelled]) => {
   expect(bankSpelling(name)).toEqual({ value: spelled });
