@@ -198,6 +198,12 @@ export const lotRefusals = refusals({
     en: "More than this has already been shipped",
     ja: "すでに出荷した重量より少なくはできません",
   },
+  pack_heavier_than_lot: {
+    status: 422,
+    field: "grams",
+    en: "A pack cannot weigh more than its lot, which is {weight}",
+    ja: "1パックの内容量がロットの重量（{weight}）を超えています",
+  },
   label_incomplete: {
     status: 409,
     en: "No label prints without: {missing}",

@@ -99,5 +99,11 @@ export const safetyApi = {
 
 export const safetyRefusals = refusals({
   already_closed: { status: 409, en: "Somebody has already closed this", ja: "すでに解除されています" },
+  heavier_than_carcass: {
+    status: 422,
+    field: "grams",
+    en: "The whole carcass weighs only {weight}",
+    ja: "と体重量（{weight}）を超えています",
+  },
   animal_condemned: { status: 409, en: "This animal is condemned", ja: "この個体は廃棄になっています" },
 });

@@ -81,7 +81,8 @@ export const totalYen = yielding<Yen>("number.integer");
 export const count = yielding<number>("number.integer >= 0");
 
 // Postgres stores neither NUL nor half of a surrogate pair, and no other control character belongs in a record.
-const UNPRINTABLE = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
+// XML forbids the last two, so one of them in a name would make a whole workbook unreadable.
+const UNPRINTABLE = /(?![\t\n\r])[\p{Cc}\p{Cs}\ufffe\uffff]/u;
 
 /** Text that may be empty. It is stored as typed. */
 export const text = (max: number) =>

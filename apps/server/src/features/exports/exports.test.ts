@@ -38,6 +38,13 @@ test("the ledger carries tax and the deductible share, and a name is never a for
   });
 });
 
+test("no name can hold a character that would break a workbook", async ({ p }) => {
+  for (const displayName of ["見本\u0008", "見本\ufffe", "見本\uffff"])
+    await expect(p.admin.call(usersApi.update, { params: p.hunter, body: { displayName } })).rejects.toThrow(
+      "cannot be stored",
+    );
+});
+
 test("an invoice's lines add up to the deductible tax that it states", async ({ p }) => {
   await p.admin.call(organizationApi.update, { body: { invoiceRegNo: "T1234567890123" } });
   const graded = await Promise.all([1, 2, 3].map(() => p.graded({ parts: p.parts(4504, 1) })));

@@ -131,6 +131,7 @@ test("no label prints until its items are entered, and typed text stays text", a
     metalDetected: true,
   });
   expect(pagesOf(await print({ paper: "a4", count: 9 }))).toHaveLength(2);
+  await expect(print({ paper: "roll", grams: 5001 })).rejects.toMatchObject({ code: "pack_heavier_than_lot" });
   const roll = await print({ paper: "roll", count: 3, grams: 500 });
   expect(pagesOf(roll)).toHaveLength(3);
   for (const item of ["<b>𠮷田</b> & 鹿", "0.5 kg", "Metal detection done", "Cook through", lot.number])

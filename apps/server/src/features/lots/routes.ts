@@ -2,6 +2,7 @@ import { type Lot, lotRefusals, lotsApi } from "@game-meat/contract/lots";
 import { shipmentRefusals } from "@game-meat/contract/shipments";
 import { LABEL_NEEDS } from "@game-meat/domain/lots";
 import { publicLotPath } from "@game-meat/domain/scans";
+import { formatKg } from "@game-meat/domain/units";
 import { keysOf, listed } from "@game-meat/domain/wording";
 import { requireRevision } from "../../db/revisions";
 import { implement } from "../../http/handlers";
@@ -61,6 +62,7 @@ export const lotRoutes = implement(lotsApi, {
   async labels({ params, query: { paper, count = paper === "a4" ? 8 : 1, grams }, db, services }) {
     const [lot, { address, language }] = await Promise.all([db.load<Lot>(lotJson(params.id)), loadOrganization(db)]);
     if (lot.stopped) throw shipmentRefusals.lot_stopped();
+    if (grams && grams > lot.grams) throw lotRefusals.pack_heavier_than_lot({ weight: formatKg(lot.grams) });
     const { process, expiresOn, storage } = lot;
     const missing = [
       ...keysOf(LABEL_NEEDS).flatMap((need) => (lot[need] ? [] : [LABEL_NEEDS[need]])),

@@ -1,9 +1,9 @@
 import type { Capture } from "@game-meat/contract/capture-record";
 import { captureRefusals } from "@game-meat/contract/captures";
 import type { Organization } from "@game-meat/contract/organization";
-import type { Recall } from "@game-meat/contract/safety";
+import { type Recall, safetyRefusals } from "@game-meat/contract/safety";
 import { RESTRICTION_NAMES, type RestrictionKind, type Test } from "@game-meat/domain/safety";
-import type { Grams, Yen } from "@game-meat/domain/units";
+import { formatKg, type Grams, type Yen } from "@game-meat/domain/units";
 import { load } from "../../db/json";
 import { columns, type Transaction } from "../../db/sql";
 import { lockCaptures } from "../captures/queries";
@@ -40,6 +40,8 @@ export async function condemn(
 ) {
   const { reception, purchase, butchering } = capture;
   if (!reception) throw captureRefusals.stage_not_reached();
+  if (grams && grams > reception.carcassGrams)
+    throw safetyRefusals.heavier_than_carcass({ weight: formatKg(reception.carcassGrams) });
   await restrict(tx, capture, {
     kind: "condemnation",
     reason,

@@ -70,6 +70,7 @@ test("a part is condemned out of the stock, paid or unpaid", async ({ p }) => {
   });
   await expect(p.lot([[animal, 15_001]])).rejects.toThrow("Only 15 kg");
   await expect(act(p, safetyApi.condemn, animal, { grams: 15_001 })).rejects.toThrow("Only 15 kg");
+  await expect(act(p, safetyApi.condemn, await p.received(), { grams: 40_001 })).rejects.toThrow("only 40.0 kg");
   const unpaid = await act(p, safetyApi.condemn, animal, { deductYen: 13_500 });
   expect(unpaid.purchase).toMatchObject({ totalYen: 0, adjustments: [{ label: "Condemnation", yen: -13_500 }] });
 });
