@@ -1,5 +1,8 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { applicationsApi } from "@game-meat/contract/applications";
-import { afterAll, expect, test } from "vitest";
+import { afterAll, expect, onTestFinished, test } from "vitest";
 import { clientOf } from "../testing/client";
 import { runCommand, startProduct } from "../testing/product";
 import { freePort } from "../testing/wait";
@@ -7,14 +10,23 @@ import { freePort } from "../testing/wait";
 const product = await startProduct({ variables: { PUBLIC_URL: "https://gibier.example" } });
 afterAll(() => product.stop());
 
-test("a wrong setting or an unreachable database stops start-up with one line", async () => {
+test("a wrong setting, a busy port or an unreachable database stops start-up with one line", async () => {
+  const DATA_DIR = mkdtempSync(join(tmpdir(), "game-meat-start-"));
+  onTestFinished(() => rmSync(DATA_DIR, { recursive: true }));
   const DATABASE_URL = `postgres://nobody@127.0.0.1:${await freePort()}/none`;
+  const onBusyPort = { DATA_DIR, PORT: new URL(product.url).port };
   for (const [variables, cause] of [
     [{ PORT: "many" }, /PORT/],
     [{ S3_BUCKET: "files" }, /S3_ENDPOINT/],
+    [{ TRUST_PROXY: "true" }, /TRUST_PROXY/],
+    [{ PUBLIC_URL: "https://gibier.example/app" }, /PUBLIC_URL/],
+    [{ DATABASE_OWNER_URL: DATABASE_URL }, /DATABASE_URL/],
+    [{ DATA_DIR: "package.json" }, /DATA_DIR/],
+    [{ BACKUP_DIR: "package.json/backups" }, /BACKUP_DIR/],
+    [{}, /Port \d+ is in use/],
     [{ DATABASE_URL }, /database/i],
   ]) {
-    const { code, stderr } = await runCommand(variables, "serve").catch((failure) => failure);
+    const { code, stderr } = await runCommand({ ...onBusyPort, ...variables }, "serve").catch((failure) => failure);
     expect([code, stderr.trim().split("\n")]).toEqual([1, [expect.stringMatching(cause)]]);
   }
 });

@@ -1,3 +1,4 @@
+import { isIP } from "node:net";
 import { join, resolve } from "node:path";
 import { type Infer, queryInteger } from "@game-meat/contract/core/shapes";
 import { validate } from "@game-meat/contract/core/validate";
@@ -25,7 +26,9 @@ const environment = {
   "RAYGUN_URL?": "string.url.http",
 } as const;
 
-function s3Of(env: Infer<typeof environment>) {
+type Environment = Infer<typeof environment>;
+
+function s3Of(env: Environment) {
   const {
     S3_ENDPOINT: endpoint,
     S3_BUCKET: bucket,
@@ -36,6 +39,20 @@ function s3Of(env: Infer<typeof environment>) {
     return { endpoint, bucket, accessKeyId, secretAccessKey, region: env.S3_REGION ?? "us-east-1" };
   if (endpoint || bucket || accessKeyId || secretAccessKey)
     throw new Error("S3 needs all of S3_ENDPOINT, S3_BUCKET, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY.");
+}
+
+/** A proxy on this machine is believed about who the client is, and no other unless it is named. */
+function proxiesOf({ TRUST_PROXY: list = "loopback" }: Environment) {
+  const proxies = list.split(",").map((proxy) => proxy.trim());
+  if (proxies.every((proxy) => /^(loopback|linklocal|uniquelocal)$/.test(proxy) || isIP(proxy.replace(/\/\d+$/, ""))))
+    return proxies;
+  throw new Error("TRUST_PROXY: Must list addresses, ranges like 10.0.0.0/8, loopback, linklocal or uniquelocal");
+}
+
+function originOf(publicUrl: string) {
+  const { origin, pathname } = new URL(publicUrl);
+  if (pathname !== "/") throw new Error(`PUBLIC_URL: Must have no path, like ${origin}`);
+  return origin;
 }
 
 export function readSettings(variables: NodeJS.ProcessEnv) {
@@ -50,6 +67,7 @@ export function readSettings(variables: NodeJS.ProcessEnv) {
         .join("; "),
     );
   const env = given.value;
+  if (env.DATABASE_OWNER_URL && !env.DATABASE_URL) throw new Error("DATABASE_OWNER_URL: Needs DATABASE_URL too");
   const port = env.PORT ?? 3000;
   const dataDir = resolve(env.DATA_DIR ?? envPaths("game-meat", { suffix: "" }).data);
   return {
@@ -57,8 +75,7 @@ export function readSettings(variables: NodeJS.ProcessEnv) {
     host: env.HOST ?? "127.0.0.1",
     dataDir,
     databaseOwnerUrl: env.DATABASE_OWNER_URL,
-    // A proxy on this machine is believed about who the client is, and no other unless it is named.
-    trustProxy: env.TRUST_PROXY ?? "loopback",
+    trustProxy: proxiesOf(env),
     logLevel: env.LOG_LEVEL ?? "info",
     // A database server may have backups of its own. The embedded one has nobody else.
     backupDir: env.BACKUP_DIR ?? (env.DATABASE_URL ? undefined : join(dataDir, "backups")),
@@ -70,7 +87,7 @@ export function readSettings(variables: NodeJS.ProcessEnv) {
     raygun: env.RAYGUN_API_KEY
       ? { apiKey: env.RAYGUN_API_KEY, url: new URL(env.RAYGUN_URL ?? "https://api.raygun.com") }
       : undefined,
-    publicUrl: new URL(env.PUBLIC_URL ?? `http://localhost:${port}`).origin,
+    publicUrl: originOf(env.PUBLIC_URL ?? `http://localhost:${port}`),
   };
 }
 

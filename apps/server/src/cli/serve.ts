@@ -1,6 +1,7 @@
 import { Command } from "commander";
 import { setupLink } from "../features/auth/first-run";
 import { reportServerError } from "../features/monitoring/raygun";
+import { requireFolder } from "../files/folder";
 import { keepHouse } from "../housekeeping";
 import { buildServer } from "../http/server";
 import { openServices, type Services } from "../services";
@@ -9,8 +10,9 @@ import { acceptCommands } from "./control";
 import { operations } from "./operations";
 
 export async function serve(services: Services) {
-  const { host, port, dataDir, databaseUrl, publicUrl } = services.settings;
+  const { host, port, dataDir, databaseUrl, publicUrl, backupDir } = services.settings;
   await services.files.check();
+  if (backupDir) await requireFolder("BACKUP_DIR", backupDir);
   const server = await buildServer(services, { level: services.settings.logLevel });
   const stopCommands = databaseUrl
     ? undefined
@@ -34,7 +36,8 @@ export async function serve(services: Services) {
     .listen({ host, port, listenTextResolver: (address) => `listening at ${address}` })
     .catch(async (error) => {
       await stop();
-      throw error.code === "EADDRINUSE" ? new Error(`Port ${port} is in use. Stop what is on it, or set PORT.`) : error;
+      if (error.code === "EADDRINUSE") throw new Error(`Port ${port} is in use. Stop what is on it, or set PORT.`);
+      throw new Error(`Cannot listen at HOST ${host} and PORT ${port}: ${error.message}`);
     });
   console.log(`Game Meat Trading is at ${publicUrl}\nData: ${dataDir}`);
   if (link) console.log(`Set up your processor with this one-time link: ${link}`);

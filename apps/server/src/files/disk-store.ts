@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { access, constants, mkdir, open, rename, rm, writeFile } from "node:fs/promises";
+import { mkdir, open, rename, rm, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
+import { requireFolder } from "./folder";
 import { requireRoom } from "./room";
 import type { FileStore } from "./store";
 import { syncPath } from "./sync-path";
@@ -18,10 +19,7 @@ export const diskStore = (root: string): FileStore => ({
     syncPath(dirname(path));
   },
 
-  async check() {
-    await mkdir(root, { recursive: true, mode: 0o700 });
-    await access(root, constants.W_OK);
-  },
+  check: () => requireFolder("DATA_DIR", root),
 
   async get(key) {
     try {
