@@ -15,10 +15,15 @@ import { openServices } from "../services";
 import { readSettings } from "../settings";
 import { backUp } from "./backup";
 import { appliedMigrations } from "./catalogue";
-import { backUpDaily } from "./daily";
+import { backUpDaily, storeMark } from "./daily";
 import { restore } from "./restore";
 
 const quiet = () => {};
+const inFebruary = (day, time = "03:00") => Date.parse(`2027-02-0${day}T${time}+09:00`);
+const addProcessor = ({ pool }) =>
+  asSystem(pool, (tx) =>
+    createOrganization(tx, { name: "見本", displayName: "見本", loginId: "owner", language: "ja" }),
+  );
 
 async function newFolder() {
   const folder = await fs.mkdtemp(join(tmpdir(), "game-meat-archive-"));
@@ -31,21 +36,23 @@ async function smallStore(migrations) {
   const settings = readSettings({ DATA_DIR: await newFolder(), BACKUP_KEEP: "3" });
   const services = await openServices(settings, migrations);
   onTestFinished(services.close);
-  const { orgId } = await asSystem(services.pool, (tx) =>
-    createOrganization(tx, { name: "見本", displayName: "見本", loginId: "owner", language: "ja" }),
-  );
+  const { orgId } = await addProcessor(services);
   const key = await storeFile(services.files, orgId, "jpg", await smallPhoto());
   await services.asOwner(
     (tx) =>
       tx`insert into photos (id, org_id, uploaded_by, file_key) select gen_random_uuid(), org_id, id, ${key} from users`,
   );
+  const mark = storeMark(services);
   return {
     services,
+    mark,
     photo: join(settings.dataDir, "files", key),
     inBackups: (name) => join(settings.backupDir, name),
-    backUpAt: (day, time = "03:00") => backUpDaily(services, Date.parse(`2027-02-0${day}T${time}+09:00`)),
+    backUpAt: (day, time) => backUpDaily(services, inFebruary(day, time)),
     backups: async () =>
-      (await fs.readdir(settings.backupDir)).map((name) => name.replace(/daily-2027-02-|.tar.gz/g, "")),
+      (await fs.readdir(settings.backupDir)).map((name) =>
+        name.replace(RegExp(`daily-2027-02-|-${mark}|.tar.gz`, "g"), ""),
+      ),
   };
 }
 
@@ -63,9 +70,10 @@ function pretendFreeMb(freeMb) {
 
 describe.skipIf(onRealPostgres)("on the embedded database", () => {
   test("a backup is made once a day, after three in Japan, and the oldest give way to count and to room", async () => {
-    const { backUpAt, backups, inBackups } = await smallStore();
+    const { backUpAt, backups, inBackups, mark } = await smallStore();
     await backUpAt(1);
-    for (const name of ["my-own.tar.gz", "daily-2027-01-31.tar.gz.part"]) await fs.writeFile(inBackups(name), "");
+    for (const name of ["my-own.tar.gz", `daily-2027-01-31-${mark}.tar.gz.part`])
+      await fs.writeFile(inBackups(name), "");
     for (const at of [[2], [3], [3, "15:00"], [4], [5, "02:59"]]) await backUpAt(...at);
     expect(await backups()).toEqual(["02", "03", "04", "my-own"]);
 
@@ -79,13 +87,27 @@ describe.skipIf(onRealPostgres)("on the embedded database", () => {
   });
 
   test("once a file is damaged, the last backup that has it whole is kept, and a restore tells of the loss", async () => {
-    const { backUpAt, backups, inBackups, photo } = await smallStore();
+    const { backUpAt, backups, inBackups, mark, photo } = await smallStore();
     await backUpAt(1);
     await fs.truncate(photo, 10);
     for (const day of [2, 3, 4, 5]) await expect(backUpAt(day)).rejects.toThrow("Run game-meat check");
     expect(await backups()).toEqual(["01", "03-incomplete", "04-incomplete", "05-incomplete"]);
-    const latest = inBackups("daily-2027-02-05-incomplete.tar.gz");
+    const latest = inBackups(`daily-2027-02-05-${mark}-incomplete.tar.gz`);
     expect(await restore(readSettings({ DATA_DIR: await newFolder() }), latest, quiet)).toEqual({ lostFiles: 1 });
+  });
+
+  test("a store begun afresh after a loss leaves the lost one's backups alone", async () => {
+    const lost = await smallStore();
+    await lost.backUpAt(1);
+    const variables = { DATA_DIR: await newFolder(), BACKUP_DIR: lost.inBackups(""), BACKUP_KEEP: "1" };
+    const afresh = await openServices(readSettings(variables));
+    onTestFinished(afresh.close);
+
+    await backUpDaily(afresh, inFebruary(2));
+    expect(await lost.backups()).toEqual(["01"]);
+    await addProcessor(afresh);
+    for (const day of [3, 4]) await backUpDaily(afresh, inFebruary(day));
+    expect(await lost.backups()).toEqual(["01", `04-${storeMark(afresh)}`]);
   });
 
   test("a backup of an earlier version is restored and then migrated", async () => {
@@ -99,6 +121,10 @@ describe.skipIf(onRealPostgres)("on the embedded database", () => {
     expect(await asOwner(appliedMigrations)).toEqual(shipped);
     expect(await asOwner((tx) => tx`select name from organizations`)).toEqual([{ name: "見本" }]);
   });
+});
+
+test("a backup is refused a folder for its name", async ({ server }) => {
+  await expect(backUp(server.services, await newFolder(), quiet)).rejects.toThrow("is not a file");
 });
 
 test("on a nearly full disk, files and backups are refused and records are still saved", async ({ p, server }) => {

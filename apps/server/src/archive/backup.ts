@@ -2,7 +2,7 @@
 // Nothing in it depends on the database engine or the file store.
 
 import { createHash } from "node:crypto";
-import { createWriteStream } from "node:fs";
+import { createWriteStream, statSync } from "node:fs";
 import { rename, rm } from "node:fs/promises";
 import { dirname } from "node:path";
 import { pipeline } from "node:stream/promises";
@@ -27,6 +27,8 @@ type Add = (name: string, content: string | Buffer) => Promise<void>;
 
 /** The file appears under its name only once it is whole and on the disk. */
 async function writeArchive(file: string, fill: (add: Add) => Promise<void>) {
+  if (statSync(file, { throwIfNoEntry: false })?.isFile() === false)
+    throw new Error(`${file} is not a file. Name one that ends in .tar.gz.`);
   const unfinished = `${file}.part`;
   const tar = pack();
   const seal = createHash("sha256");
