@@ -44,6 +44,16 @@ test("failures are throttled and successes are not", async ({ p }) => {
   expect((await signIn(p, p.staff.loginId)).user.role).toBe("staff");
 });
 
+test("a burst of guesses gets ten answers, and does not lock the account for other addresses", async ({ p }) => {
+  const guess = {
+    body: { login: p.hunter.loginId, password: "a guess" },
+    headers: { "x-forwarded-for": "198.51.100.1" },
+  };
+  const burst = await Promise.allSettled(Array.from({ length: 60 }, () => p.anyone(authApi.signIn, guess)));
+  expect(burst.map(({ reason }) => reason.status).sort()).toEqual([...Array(10).fill(401), ...Array(50).fill(429)]);
+  expect((await signIn(p, p.hunter.loginId)).user.id).toBe(p.hunter.id);
+});
+
 test("an invite survives being looked at, works once, and expires", async ({ p, server }) => {
   const invite = async () =>
     (await p.admin.call(usersApi.create, { body: { role: "hunter", displayName: "見本 三郎", loginId: unique("h") } }))

@@ -1,5 +1,6 @@
 import { commonRefusals } from "@game-meat/contract/core/common-refusals";
 import { asSystem } from "../../db/database";
+import { type Fragment, sql } from "../../db/sql";
 import type { Services } from "../../services";
 
 export interface Limit {
@@ -13,27 +14,27 @@ const WINDOW_MINUTES = 15;
 function throttle({ pool, derive }: Services, limits: Limit[]) {
   // People type passwords into the login field, so subjects are stored as keyed hashes.
   const subjects = limits.map(({ subject }) => derive("throttle", subject));
-  return {
-    async check() {
-      const [blocked] = await asSystem(
-        pool,
-        (tx) => tx<{ minutes: number }[]>`
-        select ceil(extract(epoch from resets_at - now()) / 60)::int as minutes
-        from attempts join unnest(${subjects}::bytea[], ${limits.map(({ max }) => max)}::int[]) limits (subject, max) using (subject)
-        where count >= max and resets_at > now() order by resets_at desc`,
-      );
+  const allowed = sql`unnest(${subjects}::bytea[], ${limits.map(({ max }) => max)}::int[]) allowed (subject, max)`;
+
+  // A refusal rolls its count back, or one address could use up an account's limit for all the others.
+  const refuseIfUsedUp = (earlier: Fragment) =>
+    asSystem(pool, async (tx) => {
+      const [blocked] = await tx<{ minutes: number }[]>`
+        with earlier as (${earlier})
+        select ceil(extract(epoch from resets_at - now()) / 60)::int as minutes from earlier join ${allowed} using (subject)
+        where count >= max and resets_at > now() order by resets_at desc`;
       if (blocked) throw commonRefusals.too_many_attempts({ minutes: blocked.minutes });
-    },
-    async count() {
-      await asSystem(
-        pool,
-        (tx) => tx`
+    });
+  return {
+    check: () => refuseIfUsedUp(sql`select * from attempts`),
+    // Counted and judged in one statement, so that each of a burst sees all those before it.
+    count: () =>
+      refuseIfUsedUp(sql`
         insert into attempts select unnest(${subjects}::bytea[]), 1, now() + make_interval(mins => ${WINDOW_MINUTES})
         on conflict (subject) do update set
           count = case when attempts.resets_at > now() then attempts.count + 1 else 1 end,
-          resets_at = case when attempts.resets_at > now() then attempts.resets_at else excluded.resets_at end`,
-      );
-    },
+          resets_at = case when attempts.resets_at > now() then attempts.resets_at else excluded.resets_at end
+        returning subject, count - 1 as count, resets_at`),
   };
 }
 
@@ -42,18 +43,10 @@ export async function limitGuesses<T>(services: Services, limits: Limit[], guess
   const { check, count } = throttle(services, limits);
   await check();
   const outcome = await guess();
-  // Again, or a burst sent all at once would have every guess answered.
-  await check();
-  if (outcome === undefined) await count();
+  // A right guess is checked again, since wrong ones sent along with it may have used up the limit.
+  await (outcome === undefined ? count() : check());
   return outcome;
 }
 
-/** For a public route where every call counts. Counting comes first, so that a burst cannot slip past the check. */
-export async function limitRate(services: Services, limits: Limit[]) {
-  const { check, count } = throttle(
-    services,
-    limits.map((limit) => ({ ...limit, max: limit.max + 1 })),
-  );
-  await count();
-  await check();
-}
+/** For a public route where every call counts. */
+export const limitRate = (services: Services, limits: Limit[]) => throttle(services, limits).count();
