@@ -54,13 +54,12 @@ test("deep nesting and long lists are refused", async () => {
 });
 
 test("a small file that unpacks into a huge picture or sheet is refused", async () => {
-  const create = { width: 12_000, height: 12_000, channels: 3, background: "white" };
-  const picture = await sharp({ create }).png({ compressionLevel: 1 }).toBuffer();
-  await expect(p.hunter.call(api.photos.upload, { params: { id: randomUUID() }, body: picture })).rejects.toMatchObject(
-    {
-      code: "photo_too_large",
-    },
-  );
+  const blank = (width, height) => sharp({ create: { width, height, channels: 3, background: "white" } });
+  const upload = async (picture) =>
+    p.hunter.call(api.photos.upload, { params: { id: randomUUID() }, body: await picture.toBuffer() });
+  for (const picture of [blank(10_001, 8).jpeg(), blank(4097, 4097).jpeg({ progressive: true }), blank(1e6, 12).png()])
+    await expect(upload(picture)).rejects.toMatchObject({ code: "photo_too_large" });
+  await upload(blank(10_000, 7500).jpeg());
   const workbook = zipSync({ "xl/worksheets/sheet1.xml": new Uint8Array(300 * 2 ** 20) }, { level: 1 });
   await expect(p.admin.call(api.imports.hunters, { body: workbook })).rejects.toMatchObject({ code: "too_large" });
   const rows = Buffer.from(`氏名\n${"見本\n".repeat(1_000_000)}`);
@@ -70,4 +69,5 @@ test("a small file that unpacks into a huge picture or sheet is refused", async 
 test.runIf(process.platform === "linux")("after all that it still serves, and has stayed under 300 MB", async () => {
   expect((await p.graded()).status).toBe("graded");
   expect(product.peakMb()).toBeLessThan(300);
+  console.info(`The server's memory peaked at ${product.peakMb()} MB`);
 });

@@ -34,7 +34,7 @@ export const photoRefusals = refusals({
   photo_too_large: {
     status: 413,
     field: "photoIds",
-    en: "The picture is over {megapixels} megapixels",
-    ja: "画像が {megapixels} メガピクセルを超えています",
+    en: "The picture is over {side} pixels wide or high",
+    ja: "画像の縦または横が {side} ピクセルを超えています",
   },
 });
