@@ -1,7 +1,14 @@
+name: game-meat
+
+x-unattended: &unattended
+  restart: unless-stopped
+  # Unlike Docker's default, this driver keeps logs from filling the disk.
+  logging: { driver: local }
+
 services:
   app:
+    <<: *unattended
     build: { context: .., dockerfile: deploy/Dockerfile }
-    restart: unless-stopped
     environment:
       PUBLIC_URL: https://${DOMAIN:?}
       DATABASE_URL: postgres://game_meat:${POSTGRES_PASSWORD:?}@database/game_meat
@@ -13,20 +20,20 @@ services:
       database: { condition: service_healthy }
 
   database:
+    <<: *unattended
     image: postgres:17
-    restart: unless-stopped
     environment:
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?}
     volumes: [database:/var/lib/postgresql/data]
     configs:
       - { source: app-login, target: /docker-entrypoint-initdb.d/app-login.sql }
     healthcheck:
-      test: [CMD, pg_isready, -h, localhost]
+      test: [CMD, pg_isready, -h, localhost, -U, postgres]
       interval: 5s
 
   proxy:
+    <<: *unattended
     image: caddy:2
-    restart: unless-stopped
     command: caddy reverse-proxy --from ${DOMAIN:?} --to app:3000
     ports: ["80:80", "443:443"]
     volumes: [certificates:/data]
