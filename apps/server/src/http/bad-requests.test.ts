@@ -93,6 +93,10 @@ test("no request generated from the contract gets a server error", { timeout: 60
     expect.soft(reply.status, `${method} ${url.slice(0, 200)} ${JSON.stringify(body)}`).toBeLessThan(500);
   }
   expect(statuses).toEqual(expect.arrayContaining([200, 404, 409]));
+  const tally = [...new Set(statuses)]
+    .sort()
+    .map((status) => `${statuses.filter((each) => each === status).length} × ${status}`);
+  console.info(`${REQUESTS} requests: ${tally.join(", ")}`);
 });
 
 test("no write answers a malformed body with a server error", async ({ p, server }) => {

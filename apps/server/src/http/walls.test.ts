@@ -1,5 +1,5 @@
 // Generated from the contract and the database's catalogue, so that a new route or table cannot be missed.
-import { changeLogApi } from "@game-meat/contract/change-log";
+import { api } from "@game-meat/contract/api";
 import { allows } from "@game-meat/contract/core/route";
 import { describe, expect } from "vitest";
 import { clientOf } from "../../../../testing/client";
@@ -82,6 +82,21 @@ describe.for(examples)("$name", ({ route, inputFor }) => {
   });
 });
 
+test("the routes that need no sign-in, and so are not among those, are the intended ones", ({ cast }) => {
+  const open = Object.values(api)
+    .flatMap(Object.values)
+    .filter(({ roles }) => roles === "public");
+  expect(open.map(({ path }) => path).sort()).toEqual([
+    ...["/applications", "/auth/accept-invite", "/auth/read-invite", "/auth/refresh", "/auth/set-up", "/auth/sign-in"],
+    ...["/auth/sign-out", "/demo/people", "/demo/sign-in", "/error-reports", "/files/:folder/:name", "/health"],
+    ...["/map/tiles/:z/:x/:y", "/openapi.json", "/public/lots/:publicCode", "/ready"],
+  ]);
+  const callers = 1 + 3 + cast.outsiders.length;
+  console.info(
+    `${examples.length} routes × ${callers} callers, ${open.length} open routes, ${cast.tables.length} tables`,
+  );
+});
+
 test("no outsider's socket heard of any of that", async ({ cast }) => {
   for (const [at, person] of cast.outsiders.entries()) {
     const secrets = await secretsFrom(person, cast);
@@ -96,7 +111,7 @@ test("no outsider's socket heard of any of that", async ({ cast }) => {
 test("the change log shows all of that, page by page", async ({ cast: { p, tables } }) => {
   const logged = new Set();
   for (let cursor; cursor !== null; ) {
-    const { items, nextCursor } = await p.admin.call(changeLogApi.list, { query: { cursor, limit: 200 } });
+    const { items, nextCursor } = await p.admin.call(api.changeLog.list, { query: { cursor, limit: 200 } });
     for (const { table } of items) logged.add(table);
     cursor = nextCursor;
   }
