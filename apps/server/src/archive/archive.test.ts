@@ -68,7 +68,7 @@ function pretendFreeMb(freeMb) {
   return undo;
 }
 
-describe.skipIf(onRealPostgres)("on the embedded database", () => {
+describe.skipIf(onRealPostgres)("on the embedded database", { timeout: 180_000 }, () => {
   test("a backup is made once a day, after three in Japan, and the oldest give way to count and to room", async () => {
     const { backUpAt, backups, inBackups, mark } = await smallStore();
     await backUpAt(1);
@@ -110,16 +110,23 @@ describe.skipIf(onRealPostgres)("on the embedded database", () => {
     expect(await lost.backups()).toEqual(["01", `04-${storeMark(afresh)}`]);
   });
 
-  test("a backup of an earlier version is restored and then migrated", async () => {
+  test("a backup of an earlier version is restored and then migrated, and one of a later version refused", async () => {
     const [folder, shipped] = [await newFolder(), await shippedMigrations()];
     const later = readSettings({ DATA_DIR: join(folder, "later") });
     await backUp((await smallStore(shipped.slice(0, -1))).services, join(folder, "old.tar.gz"), quiet);
 
-    await restore(later, join(folder, "old.tar.gz"), quiet);
-    const { asOwner, close } = await openServices(later, []);
+    const progress = vi.fn();
+    await restore(later, join(folder, "old.tar.gz"), progress);
+    expect(progress).toHaveBeenLastCalledWith(expect.stringMatching(/^Loaded (\d+) of \1 parts$/));
+    const services = await openServices(later, []);
+    const { asOwner, close } = services;
     onTestFinished(close);
     expect(await asOwner(appliedMigrations)).toEqual(shipped);
     expect(await asOwner((tx) => tx`select name from organizations`)).toEqual([{ name: "見本" }]);
+
+    await asOwner((tx) => tx`insert into migrations (name) values ('999_future.sql')`);
+    await backUp(services, join(folder, "new.tar.gz"), quiet);
+    await expect(restore(later, join(folder, "new.tar.gz"), quiet)).rejects.toThrow("backup is from a newer version");
   });
 });
 

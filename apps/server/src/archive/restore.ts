@@ -12,6 +12,8 @@ import type { Settings } from "../settings";
 import { ARCHIVE_FORMAT, HEADER, type Progress, SEAL } from "./backup";
 import { appliedMigrations, hasRecords, matchesKey, type StoredTable, storedTables } from "./catalogue";
 
+type Contents = { migrations: string[]; parts: number };
+
 /** Ends only if the archive is whole and its seal is true. */
 async function* entriesOf(file: string) {
   const seal = createHash("sha256");
@@ -30,14 +32,18 @@ async function* entriesOf(file: string) {
 }
 
 /** Reads it through once, so that a damaged archive leaves not even a file behind. */
-async function verify(file: string) {
+async function verify(file: string, progress: Progress) {
   const known = await shippedMigrations();
   let header: { format: number; version: string; migrations: string[] } | undefined;
-  for await (const { name, content } of entriesOf(file)) if (name === HEADER) header = JSON.parse(content.toString());
+  let parts = 0;
+  for await (const { name, content } of entriesOf(file)) {
+    if (name === HEADER) header = JSON.parse(content.toString());
+    if (++parts % 1000 === 0) progress(`Checked ${parts} parts`);
+  }
   if (!header) throw new Error("This is no backup: it has no header.");
   if (header.format > ARCHIVE_FORMAT || header.migrations.some((name) => !known.includes(name)))
     throw new Error(`This backup is from a newer version of Game Meat Trading (${header.version}). Upgrade first.`);
-  return header;
+  return { migrations: header.migrations, parts };
 }
 
 /** Rows go in as they were, so triggers must not log or derive them again, and keys are checked once all are in. */
@@ -53,7 +59,7 @@ async function withoutRules(tx: Transaction, tables: StoredTable[], load: () => 
     await tx`alter table ${tx(owner)} add constraint ${tx(name)} ${tx.unsafe(definition)}`;
 }
 
-async function load({ asOwner, files }: Services, file: string, migrations: string[], progress: Progress) {
+async function load({ asOwner, files }: Services, file: string, { migrations, parts }: Contents, progress: Progress) {
   let lostFiles = 0;
   await asOwner(async (tx) => {
     await tx`lock table organizations, applications`;
@@ -74,7 +80,7 @@ async function load({ asOwner, files }: Services, file: string, migrations: stri
             select ${tx(table.columns)} from json_populate_recordset(null::${tx(table.name)}, ${content.toString()}::text::json)`;
         else if (matchesKey(key, content)) await files.put(key, content);
         else if (name !== HEADER) lostFiles++;
-        if (++count % 100 === 0) progress(`Restored ${count} parts, now at ${name}`);
+        if (++count % 100 === 0 || count === parts) progress(`Loaded ${count} of ${parts} parts`);
       }
     });
     for (const { name, serials } of tables)
@@ -89,9 +95,9 @@ async function load({ asOwner, files }: Services, file: string, migrations: stri
 export async function restore(settings: Settings, file: string, progress: Progress) {
   await access(file);
   progress("Checking the archive…");
-  const { migrations } = await verify(file);
-  const services = await openServices(settings, migrations);
-  const outcome = await load(services, file, migrations, progress).finally(services.close);
+  const contents = await verify(file, progress);
+  const services = await openServices(settings, contents.migrations);
+  const outcome = await load(services, file, contents, progress).finally(services.close);
   await (await openServices(settings)).close();
   return outcome;
 }
