@@ -1,16 +1,19 @@
+import { spawn } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
+import { openSync } from "node:fs";
 import { connect, createServer } from "node:net";
 import { api } from "@game-meat/contract/api";
 import postgres from "postgres";
 import { afterAll, expect, onTestFinished, test } from "vitest";
+import { clientOf } from "../testing/client";
 import { smallPhoto } from "../testing/examples";
 import { createDatabase, startPostgres } from "../testing/postgres";
-import { createProcessor, PASSWORD } from "../testing/processor";
-import { startProduct } from "../testing/product";
+import { createProcessor, DEER, PASSWORD } from "../testing/processor";
+import { CLI, startProduct } from "../testing/product";
 import { startSeaweed } from "../testing/seaweed";
 import { listen } from "../testing/socket";
-import { waitFor } from "../testing/wait";
+import { freePort, waitFor } from "../testing/wait";
 
 const [cluster, s3] = await Promise.all([startPostgres(), startSeaweed()]);
 let store = "up";
@@ -43,15 +46,18 @@ const UNAVAILABLE = { status: 503, code: "service_unavailable" };
 
 test("while Postgres is down the answer is clear, and saves and live events return by themselves", async () => {
   const statusOf = async (path) => (await fetch(`${product.url}/api/${path}`)).status;
-  const socket = await listen(product.url, p.hunter);
+  const before = await listen(product.url, p.hunter);
+  before.events.length = 0;
   await cluster.whileDown(async () => {
     await expect(p.registered()).rejects.toMatchObject(UNAVAILABLE);
     expect([await statusOf("health"), await statusOf("ready")]).toEqual([200, 503]);
   });
   await waitFor(() => p.registered(), 30_000);
   expect(await statusOf("ready")).toBe(204);
-  // The second `ready` has the app fetch whatever it missed in between.
-  await waitFor(() => expect(socket.events.filter(({ type }) => type === "ready")).toHaveLength(2), 30_000);
+  // A socket is never left deaf. Told `ready` again or to connect anew, the app fetches whatever it missed.
+  const closing = await Promise.race([before.hears({ type: "ready" }), before.closed]);
+  expect([undefined, { code: 1013, reason: "service_unavailable" }]).toContainEqual(closing);
+  const socket = closing ? await listen(product.url, p.hunter) : before;
   await socket.hears({ table: "purchases", captureId: (await p.graded()).id });
   socket.close();
 });
@@ -110,6 +116,16 @@ test("the log is JSON, and has no secret, position or search in it, even when a 
     refreshToken,
   ])
     expect(server.output()).not.toContain(`${secret}`);
+});
+
+test.runIf(process.platform === "linux")("with its log on a full disk, a server still saves", async () => {
+  const PORT = `${await freePort()}`;
+  const stdio = ["ignore", openSync("/dev/full", "w"), "inherit"];
+  const server = spawn(process.execPath, [CLI, "serve"], { env: { ...variables, PORT }, stdio });
+  onTestFinished(() => server.kill("SIGKILL"));
+  const hunter = clientOf(`http://localhost:${PORT}`, p.hunter.session.accessToken);
+  await waitFor(() => hunter(api.captures.create, { body: DEER }));
+  expect((await hunter(api.captures.create, { body: DEER })).status).toBe("registered");
 });
 
 test("a shutdown finishes the request in flight, without waiting out keep-alive", { timeout: 60_000 }, async () => {

@@ -13,7 +13,9 @@ export async function serve(services: Services) {
   const { host, port, dataDir, databaseUrl, publicUrl, backupDir } = services.settings;
   await services.files.check();
   if (backupDir) await requireFolder("BACKUP_DIR", backupDir);
-  const server = await buildServer(services, { level: services.settings.logLevel });
+  // Unheard, a log that cannot be written, as on a full disk, would end the server.
+  const stream = process.stdout.on("error", () => {});
+  const server = await buildServer(services, { level: services.settings.logLevel, stream });
   const stopCommands = databaseUrl
     ? undefined
     : await acceptCommands(dataDir, async (name, input, output) => {
