@@ -34,7 +34,7 @@ export const runCommand = async (env, ...args) =>
   (await promisify(execFile)(process.execPath, [CLI, ...args], { env })).stdout;
 
 /** The built product in a process of its own: on an empty embedded database, unless the variables name a store. */
-export async function startProduct({ command = "serve", variables = {} } = {}) {
+export async function startProduct({ program = CLI, command = "serve", variables = {} } = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), "game-meat-"));
   const [port, tiles] = await Promise.all([freePort(), serveTiles()]);
   const url = `http://localhost:${variables.PORT ?? port}`;
@@ -48,7 +48,7 @@ export async function startProduct({ command = "serve", variables = {} } = {}) {
     ...variables,
   };
 
-  const server = spawn(process.execPath, [CLI, command], { env, stdio: ["ignore", "pipe", "inherit"] });
+  const server = spawn(process.execPath, [program, command], { env, stdio: ["ignore", "pipe", "inherit"] });
   let output = "";
   server.stdout.on("data", (text) => {
     // A benchmark's millions of lines are of no use.
