@@ -93,12 +93,14 @@ export const forOwners: Topic[] = [
       "On its built-in database, the server makes a backup every night in the backups folder beside its data. Copy that folder to another disk.",
       "To make one now, run this on the server: game-meat backup season.tar.gz",
       "To restore on a new machine, run this before its first start: game-meat restore season.tar.gz",
+      "If you start the server with npm start, type npm run cli in place of game-meat, in the same folder.",
     ],
     ja: [
       "記録を守る",
       "内蔵データベースでは、サーバーが毎晩、データの隣の backups フォルダにバックアップを作ります。別のディスクにもコピーしてください。",
       "今すぐ作るには、サーバーで次を実行します：game-meat backup season.tar.gz",
       "新しいパソコンに戻すには、最初の起動の前に次を実行します：game-meat restore season.tar.gz",
+      "npm start で起動している場合は、同じフォルダで、game-meat の代わりに npm run cli と入力します。",
     ],
   },
 ];

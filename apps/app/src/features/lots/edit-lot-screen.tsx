@@ -8,10 +8,11 @@ import { useLanguage, useText } from "../../i18n/language";
 import type { Params } from "../../navigation/screens";
 import { useNavigate } from "../../navigation/use-navigate";
 import { LoadedScreen } from "../../ui/screen";
+import { LabelFields } from "./label-fields";
 import { LotFields } from "./lot-fields";
 import { type LotsValues, lotBody, lotRows, valuesOfLot } from "./lot-values";
 
-function EditLotForm({ lot }: { lot: Lot }) {
+function EditLotForm({ lot, labelOnly }: { lot: Lot; labelOnly: boolean }) {
   const t = useText(commonText);
   const language = useLanguage();
   const { back } = useNavigate();
@@ -33,14 +34,16 @@ function EditLotForm({ lot }: { lot: Lot }) {
     onSaved: back,
   });
   return (
-    <FormScreen form={form} title={lot.number}>
-      <LotFields form={form} at={0} />
+    <FormScreen form={form} title={labelOnly ? lot.productName : lot.number}>
+      {labelOnly ? <LabelFields form={form} at={0} /> : <LotFields form={form} at={0} />}
     </FormScreen>
   );
 }
 
-export default function EditLotScreen({ id }: Params<"EditLot">) {
+export default function EditLotScreen({ id, only }: Params<"EditLot">) {
   return (
-    <LoadedScreen read={useRead(lotsApi.get, { params: { id } })}>{(lot) => <EditLotForm lot={lot} />}</LoadedScreen>
+    <LoadedScreen read={useRead(lotsApi.get, { params: { id } })}>
+      {(lot) => <EditLotForm lot={lot} labelOnly={only === "label"} />}
+    </LoadedScreen>
   );
 }

@@ -15,6 +15,7 @@ import { Dialog } from "../../ui/dialog";
 import { Labelled } from "../../ui/labelled";
 import { Notice } from "../../ui/notice";
 import { TextBox } from "../../ui/text-box";
+import { useMissingDetail } from "../organization/missing-detail";
 
 const MAX_LABELS = 200;
 
@@ -63,20 +64,22 @@ export function LabelsDialog({ lot, onClose }: { lot: Lot; onClose(): void }) {
     !countError &&
     fetchFile(lotsApi.labels, { params: { id: lot.id }, query: { paper, count, grams: weight.value } }, "print");
   const missing = keysOf(LABEL_NEEDS).filter((need) => !lot[need]);
+  const noAddress = useMissingDetail("address", onClose);
   const incomplete = missing.length > 0;
   function complete() {
     onClose();
-    goTo("EditLot", { id: lot.id });
+    goTo("EditLot", { id: lot.id, only: "label" });
   }
 
   const actions = (
     <>
       <Button kind="outlined" label={t.close} onPress={onClose} />
-      <Button grow icon={Printer} label={t.print} disabled={incomplete} needsNetwork onPress={print} />
+      <Button grow icon={Printer} label={t.print} disabled={incomplete || !!noAddress} needsNetwork onPress={print} />
     </>
   );
   return (
     <Dialog title={t.title} visible={!useAsking()} onClose={onClose} actions={actions}>
+      {noAddress}
       {incomplete && (
         <Notice
           tone="warning"

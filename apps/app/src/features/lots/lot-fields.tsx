@@ -1,12 +1,11 @@
 import type { CaptureSummary } from "@game-meat/contract/capture-record";
 import { MEAT_USE_NAMES } from "@game-meat/domain/animals";
-import { PROCESS_NAMES, STORAGE_NAMES } from "@game-meat/domain/lots";
 import { formatKg, kgText } from "@game-meat/domain/units";
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { useFieldArray } from "react-hook-form";
-import { CheckField, ChoiceField, DateField, TextField, WeightField } from "../../forms/fields";
+import { ChoiceField, DateField, TextField, WeightField } from "../../forms/fields";
 import type { RecordForm } from "../../forms/use-record-form";
 import { defineText, useLanguage, useText } from "../../i18n/language";
 import { Button } from "../../ui/button";
@@ -17,6 +16,7 @@ import { Row, Stack } from "../../ui/layout";
 import { useCapture } from "../captures/use-capture";
 import { PartWeightRow } from "../purchases/part-weight-row";
 import { AnimalPicker } from "./animal-picker";
+import { LabelFields } from "./label-fields";
 import { drawnBy, type LotsValues, newSourceOf } from "./lot-values";
 import { lotText } from "./text";
 
@@ -95,22 +95,7 @@ export function LotFields({ form, at }: { form: RecordForm<LotsValues>; at: numb
       <DateField form={form} name={`lots.${at}.producedOn`} label={t.producedOn} />
       <ChoiceField form={form} name={`lots.${at}.use`} label={t.use} choices={choicesOf(MEAT_USE_NAMES, language)} />
       <Disclosure title={t.forLabel} startsOpen={form.values.revision !== undefined}>
-        <ChoiceField
-          form={form}
-          name={`lots.${at}.process`}
-          label={t.process}
-          choices={choicesOf(PROCESS_NAMES, language)}
-          optional
-        />
-        <DateField form={form} name={`lots.${at}.expiresOn`} label={t.expiresOn} optional />
-        <ChoiceField
-          form={form}
-          name={`lots.${at}.storage`}
-          label={t.storage}
-          choices={choicesOf(STORAGE_NAMES, language)}
-          optional
-        />
-        <CheckField form={form} name={`lots.${at}.metalDetected`} label={t.metalDetected} />
+        <LabelFields form={form} at={at} />
       </Disclosure>
       {picking && <AnimalPicker taken={taken} onPick={add} onClose={() => setPicking(false)} />}
     </Stack>

@@ -23,6 +23,7 @@ export const lotScreens = {
   Lot: screen({ path: "lots/:id", roles, title: { en: "Lot", ja: "ロット" }, load: () => import("./lot-screen") }),
   EditLot: screen({
     path: "lots/:id/edit",
+    query: ["only"],
     roles,
     title: { en: "Correct the lot", ja: "ロットを訂正" },
     load: () => import("./edit-lot-screen"),

@@ -20,6 +20,7 @@ import { Step } from "../../ui/step";
 import { Text } from "../../ui/text";
 import { space } from "../../ui/theme";
 import { OutdatedNotice } from "../documents/outdated-notice";
+import { useMissingDetail } from "../organization/missing-detail";
 
 const text = defineText({
   en: {
@@ -52,6 +53,7 @@ export function InvoiceSteps({ month, rows }: { month: Month; rows: MonthRow[] }
   const t = useText(text);
   const [progress, setProgress] = useState<{ done: number; total: number }>();
   const [problem, setProblem] = useState<string>();
+  const noNumber = useMissingDetail("invoiceRegNo");
   const { from, to } = monthPeriod(month);
   const waiting = rows.filter(({ uninvoiced }) => uninvoiced > 0);
   const ungraded = sum(rows.map((row) => row.ungraded));
@@ -81,6 +83,7 @@ export function InvoiceSteps({ month, rows }: { month: Month; rows: MonthRow[] }
     <>
       <Step first icon={FileText} title={t.title} reached={waiting.length === 0}>
         <Stack gap="sm" style={{ paddingTop: space.sm }}>
+          {waiting.length > 0 && noNumber}
           {problem ? <Notice tone="danger" text={problem} /> : null}
           {rows.some(({ outdatedInvoices }) => outdatedInvoices > 0) && (
             <OutdatedNotice type="invoice" from={from} to={to} />
@@ -99,7 +102,7 @@ export function InvoiceSteps({ month, rows }: { month: Month; rows: MonthRow[] }
           {progress && <Text>{t.progress(progress.done, progress.total)}</Text>}
           <Row>
             {waiting.length > 0 ? (
-              <Button label={t.issue(waiting.length)} needsNetwork onPress={issueAll} />
+              <Button label={t.issue(waiting.length)} disabled={!!noNumber} needsNetwork onPress={issueAll} />
             ) : (
               <Text muted style={{ flex: 1 }}>
                 {t.allIssued}

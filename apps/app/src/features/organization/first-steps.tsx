@@ -4,6 +4,7 @@ import { usersApi } from "@game-meat/contract/users";
 import { together, useRead } from "../../api/reads";
 import { defineText, useText } from "../../i18n/language";
 import { goTo } from "../../navigation/use-navigate";
+import { Button } from "../../ui/button";
 import { CheckMark } from "../../ui/checkbox";
 import { Section } from "../../ui/layout";
 import { ListRow } from "../../ui/rows";
@@ -12,14 +13,16 @@ const text = defineText({
   en: {
     title: "First steps",
     prices: ["Enter your prices", "Animals cannot be graded without them."],
-    hunter: ["Invite a hunter", "They get an account only from you."],
-    details: ["Add your address", "It goes on documents and labels."],
+    hunter: ["Invite your hunters", "Add them one by one, or import your list."],
+    details: ["Add your address and registration number", "They go on documents and labels."],
+    guide: "Read the guide",
   },
   ja: {
     title: "はじめの設定",
     prices: ["単価を入力する", "単価がないと格付けできません。"],
-    hunter: ["捕獲者を招待する", "アカウントは処理施設から発行します。"],
-    details: ["所在地を入力する", "書類やラベルに印字されます。"],
+    hunter: ["捕獲者を招待する", "1人ずつ追加するか、名簿を取り込みます。"],
+    details: ["所在地と登録番号を入力する", "書類やラベルに印字されます。"],
+    guide: "使い方を見る",
   },
 });
 
@@ -35,12 +38,12 @@ export function FirstSteps() {
   const [versions, hunters, organization] = data;
   const steps = [
     { words: t.prices, done: versions.items.length > 0, open: () => goTo("EditPrices") },
-    { words: t.hunter, done: hunters.items.length > 0, open: () => goTo("NewPerson") },
-    { words: t.details, done: organization.address !== "", open: () => goTo("Organization") },
+    { words: t.hunter, done: hunters.items.length > 0, open: () => goTo("Hunters") },
+    { words: t.details, done: organization.address !== "", open: () => goTo("Organization", { missing: "address" }) },
   ];
   if (steps.every(({ done }) => done)) return null;
   return (
-    <Section title={t.title}>
+    <Section title={t.title} aside={<Button kind="quiet" label={t.guide} onPress={() => goTo("Guide")} />}>
       {steps.map(({ words: [title = "", why], done, open }) => (
         <ListRow
           key={title}

@@ -6,6 +6,8 @@ import { failsCheckDigit, registrationText, takeRegistrationNumber } from "../..
 import { useRecordForm } from "../../forms/use-record-form";
 import { defineText, useText } from "../../i18n/language";
 import { LANGUAGE_CHOICES } from "../../i18n/language-chips";
+import type { Params } from "../../navigation/screens";
+import { useNavigate } from "../../navigation/use-navigate";
 import { LoadedScreen } from "../../ui/screen";
 
 const text = defineText({
@@ -25,7 +27,7 @@ const text = defineText({
     phone: "電話番号",
     municipalities: "市町村の一覧",
     municipalitiesHint: "1行に1つ。捕獲者はこの中から捕獲した市町村を選びます。",
-    invoiceRegNoHint: "T と13桁の数字。未登録の間はインボイスを発行できません。",
+    invoiceRegNoHint: "T と13桁の数字。入力するまで仕入明細書（インボイス）は発行できません。",
     language: "書類の言語",
     confirm: "この内容で保存しますか？",
   },
@@ -33,9 +35,13 @@ const text = defineText({
 
 function OrganizationForm({
   organization: { id, invoiceRegNo, municipalities, ...details },
+  missing,
 }: {
   organization: Organization;
+  /** The detail that another screen sent for, and waits on. */
+  missing?: string;
 }) {
+  const { back } = useNavigate();
   const t = { ...useText(registrationText), ...useText(text) };
   const form = useRecordForm({
     route: organizationApi.update,
@@ -68,11 +74,12 @@ function OrganizationForm({
         warnings: [failsCheckDigit(body?.invoiceRegNo) && t.checkDigit],
       }),
     },
+    onSaved: missing ? back : undefined,
   });
   return (
     <FormScreen form={form}>
       <TextField form={form} name="name" label={t.name} />
-      <TextField form={form} name="address" label={t.address} />
+      <TextField form={form} name="address" label={t.address} autoFocus={missing === "address"} />
       <TextField form={form} name="phone" label={t.phone} inputMode="tel" optional />
       <TextField
         form={form}
@@ -80,6 +87,7 @@ function OrganizationForm({
         label={t.invoiceRegNo}
         hint={t.invoiceRegNoHint}
         autoCapitalize="characters"
+        autoFocus={missing === "invoiceRegNo"}
         optional
       />
       <TextField
@@ -95,10 +103,10 @@ function OrganizationForm({
   );
 }
 
-export default function OrganizationScreen() {
+export default function OrganizationScreen({ missing }: Params<"Organization">) {
   return (
     <LoadedScreen read={useRead(organizationApi.get, {})}>
-      {(organization) => <OrganizationForm organization={organization} />}
+      {(organization) => <OrganizationForm organization={organization} missing={missing} />}
     </LoadedScreen>
   );
 }

@@ -5,6 +5,7 @@ import { screen } from "../../navigation/declare";
 export const organizationScreens = {
   Organization: screen({
     path: "organization",
+    query: ["missing"],
     roles: organizationApi.update.roles,
     title: { en: "Organization", ja: "施設情報" },
     load: () => import("./organization-screen"),

@@ -2,7 +2,7 @@ import type { ReplyOf } from "@game-meat/contract/core/route";
 import { type ImportProblem, importsApi } from "@game-meat/contract/imports";
 import { type PriceList, pricesApi } from "@game-meat/contract/prices";
 import { SPECIES, SPECIES_NAMES, type Species } from "@game-meat/domain/animals";
-import { formatDay, japanDay } from "@game-meat/domain/calendar";
+import { formatDay, isDay, japanDay } from "@game-meat/domain/calendar";
 import { MAX_YEN_PER_KG } from "@game-meat/domain/price";
 import { formatYen, groupDigits, parseYen } from "@game-meat/domain/units";
 import { useState } from "react";
@@ -12,6 +12,7 @@ import { FormScreen } from "../../forms/form-screen";
 import { perform } from "../../forms/perform";
 import { useRecordForm } from "../../forms/use-record-form";
 import { defineText, useLanguage, useText } from "../../i18n/language";
+import type { Params } from "../../navigation/screens";
 import { useNavigate } from "../../navigation/use-navigate";
 import { NOTHING } from "../../ui/ask";
 import { Chips, choicesOf } from "../../ui/chips";
@@ -34,7 +35,7 @@ const text = defineText({
     backDated: "The date is in the past. Animals already graded keep their price unless they are re-priced.",
   },
   ja: {
-    confirm: "この単価を新しい版として保存しますか？",
+    confirm: "この単価で保存しますか？",
     dateHint: "この日以降の受入に適用します。格付け済みの金額は変わりません。",
     imported: "表に読み込みました。確認して保存してください。",
     gridHint: "買い取らないものは空欄にします。",
@@ -45,7 +46,7 @@ const text = defineText({
 
 const readPrice = (typed: string) => parseYen(typed, { max: MAX_YEN_PER_KG });
 
-function PricesForm({ list }: { list: PriceList }) {
+function PricesForm({ list, from }: { list: PriceList; from?: string }) {
   const t = { ...useText(priceText), ...useText(text) };
   const language = useLanguage();
   const wide = useWide();
@@ -73,7 +74,7 @@ function PricesForm({ list }: { list: PriceList }) {
     draft: "prices",
     initial: {
       revision: list.version?.id ?? "",
-      effectiveFrom: today,
+      effectiveFrom: from && isDay(from) ? from : today,
       cells: Object.fromEntries([...current].map(([key, yen]) => [key, groupDigits(yen)])),
     } as GridValues,
     request: (values, take) => ({
@@ -151,6 +152,8 @@ function PricesForm({ list }: { list: PriceList }) {
   );
 }
 
-export default function EditPricesScreen() {
-  return <LoadedScreen read={useRead(pricesApi.list, {})}>{(list) => <PricesForm list={list} />}</LoadedScreen>;
+export default function EditPricesScreen({ from }: Params<"EditPrices">) {
+  return (
+    <LoadedScreen read={useRead(pricesApi.list, {})}>{(list) => <PricesForm list={list} from={from} />}</LoadedScreen>
+  );
 }

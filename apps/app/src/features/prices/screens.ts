@@ -21,6 +21,7 @@ export const priceScreens = {
   }),
   EditPrices: screen({
     path: "prices/edit",
+    query: ["from"],
     roles,
     title: { en: "Change prices", ja: "単価の変更" },
     load: () => import("./edit-prices-screen"),

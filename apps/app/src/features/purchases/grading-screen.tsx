@@ -5,13 +5,14 @@ import { isRefused } from "@game-meat/domain/price";
 import { formatYen } from "@game-meat/domain/units";
 import { createContext, type ReactNode, useContext, useDeferredValue } from "react";
 import { together, useRead } from "../../api/reads";
+import { useMay } from "../../api/session";
 import { CheckField, ChoiceField } from "../../forms/fields";
 import { FormScreen } from "../../forms/form-screen";
 import { useGoOn } from "../../forms/use-go-on";
 import { useWeightKeys } from "../../forms/weight-keys";
 import { useLanguage, useText } from "../../i18n/language";
 import type { Params } from "../../navigation/screens";
-import { useNavigate } from "../../navigation/use-navigate";
+import { goTo, useNavigate } from "../../navigation/use-navigate";
 import { Section } from "../../ui/layout";
 import { Notice } from "../../ui/notice";
 import { RunningTotal } from "../../ui/running-total";
@@ -28,6 +29,13 @@ import { explainRefusal, type GradingContext, useGradingForm } from "./use-gradi
 
 const Footer = createContext<ReactNode>(null);
 const LiveFooter = () => useContext(Footer);
+
+function NoPricesNotice({ capture: { reception } }: Pick<GradingContext, "capture">) {
+  const t = useText(gradingText);
+  const from = reception ? japanDay(reception.receivedAt) : undefined;
+  const enter = { label: t.enterPrices, onPress: () => goTo("EditPrices", { from }) };
+  return <Notice tone="warning" text={t.noPrices} action={useMay(pricesApi.createVersion) ? enter : undefined} />;
+}
 
 function GradingForm(context: GradingContext) {
   const { capture, own } = context;
@@ -78,7 +86,7 @@ function GradingForm(context: GradingContext) {
     >
       <AnimalHeading capture={capture} />
       <Restrictions capture={capture} />
-      {!terms.version && <Notice tone="warning" text={t.noPrices} />}
+      {!terms.version && <NoPricesNotice capture={capture} />}
       <ChoiceField
         form={form}
         name="rankId"
