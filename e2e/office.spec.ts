@@ -33,10 +33,13 @@ test("one action closes the month, with tax rounded once", async ({ p, open }) =
   await register(p);
   for (let count = 0; count < 3; count++) await p.graded({ parts: p.parts(2504, 4000) });
   const admin = await open(p.admin, "/month-close?month=2026-11", DESKTOP);
+  await expect(button(admin, "For everybody")).toBeDisabled();
   await button(admin, "Issue invoices for 1 hunter").click();
+  await expect(admin.getByRole("dialog")).toContainText(/Nov 2026.*架空 太郎3 deliveries/);
   await confirm(admin);
   await expect(seen(admin, "Every graded delivery is on an invoice.")).toBeVisible();
   await expect(seen(admin, "¥43,778")).toBeVisible();
+  await expect(button(admin, "For everybody")).toBeEnabled();
   expect((await p.admin.call(documentsApi.list)).items).toMatchObject([{ type: "invoice", totalYen: 43_778 }]);
 });
 

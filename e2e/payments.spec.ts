@@ -15,7 +15,9 @@ test("part is paid in cash and the rest by transfer, and the hunter's balance fo
   await button(staff, "Record a payment").click();
   await expectAccessible(staff, "a form in a dialog");
   await field(staff, "Amount").fill("４，０００円");
-  await save(staff);
+  await button(staff, "Save").click();
+  await expect(staff.getByRole("dialog")).toContainText(/架空 太郎.*¥4,000/);
+  await confirm(staff);
   await expect(seen(hunter, /^¥10,580$/)).toBeVisible();
 
   const admin = await open(p.admin, "/month-close?month=2026-11", DESKTOP);
@@ -26,4 +28,5 @@ test("part is paid in cash and the rest by transfer, and the hunter's balance fo
   await button(admin, "Mark as paid").click();
   await confirm(admin);
   await expect(seen(hunter, /^¥0$/)).toBeVisible();
+  await expect(seen(admin, "Everything up to this month is paid.")).toBeVisible();
 });

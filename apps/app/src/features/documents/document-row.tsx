@@ -15,7 +15,7 @@ import { Text } from "../../ui/text";
 import { documentText } from "./text";
 
 /** The year is said once if it can be: first in Japanese, last in English. */
-export function daysOf({ firstDay, lastDay }: DocumentSummary, language: Language) {
+export function daysOf({ firstDay, lastDay }: Pick<DocumentSummary, "firstDay" | "lastDay">, language: Language) {
   const [first, last] = [formatDay(firstDay, language), formatDay(lastDay, language)];
   const year = firstDay.slice(0, 4);
   if (first === last) return first;

@@ -28,7 +28,7 @@ import { CaptureRow } from "../captures/capture-row";
 import { useCapture } from "../captures/use-capture";
 import { paymentText, usePaymentMethods } from "../payments/text";
 import { PersonSelect, usePerson } from "../users/person-select";
-import { taxRows } from "./document-row";
+import { daysOf, taxRows } from "./document-row";
 import { renderOnDevice, uploadRendered } from "./render-on-device";
 import { documentText } from "./text";
 
@@ -40,7 +40,6 @@ const text = defineText({
     issueIt: "Issue",
     confirm: "Issue this document?",
     done: "Issued",
-    final: "An issued document cannot be edited, only superseded.",
     pay: (yen: string) => `Also record paying the ${yen} that is due`,
     onlyPaid: "A receipt states only money that has been paid.",
     paying: "Payment recorded with it",
@@ -58,7 +57,6 @@ const text = defineText({
     issueIt: "発行する",
     confirm: "この書類を発行しますか？",
     done: "発行しました",
-    final: "発行した書類は編集できません。訂正は差し替えで行います。",
     pay: (yen) => `未払いの ${yen} の支払いも記録する`,
     onlyPaid: "領収書に載るのは、支払済みの金額だけです。",
     paying: "同時に記録する支払い",
@@ -123,6 +121,10 @@ export default function NewDocumentScreen({ captureId, hunterId = "" }: Params<"
         return {
           rows: [
             { label: t.hunter, value: (capture?.hunter ?? hunter)?.displayName ?? "" },
+            {
+              label: t.period,
+              value: captureId ? "" : daysOf({ firstDay: values.periodFrom, lastDay: values.periodTo }, language),
+            },
             { label: t.paying, value: paying },
             { label: t.total, value: formatYen(expectedTotalYen), total: true },
           ],

@@ -1,6 +1,6 @@
 import { documentsApi } from "@game-meat/contract/documents";
 import { type MonthRow, monthCloseApi } from "@game-meat/contract/month-close";
-import { type Month, monthPeriod } from "@game-meat/domain/calendar";
+import { formatMonth, type Month, monthPeriod } from "@game-meat/domain/calendar";
 import { sum } from "@game-meat/domain/units";
 import FileText from "lucide-react-native/icons/file-text";
 import Printer from "lucide-react-native/icons/printer";
@@ -9,7 +9,7 @@ import { call } from "../../api/client";
 import { fetchFile } from "../../api/files";
 import { ApiError } from "../../api/http";
 import { counted } from "../../i18n/counted";
-import { defineText, useText } from "../../i18n/language";
+import { defineText, useLanguage, useText } from "../../i18n/language";
 import { goTo } from "../../navigation/use-navigate";
 import { ask } from "../../ui/ask";
 import { Button } from "../../ui/button";
@@ -20,12 +20,15 @@ import { Step } from "../../ui/step";
 import { Text } from "../../ui/text";
 import { space } from "../../ui/theme";
 import { OutdatedNotice } from "../documents/outdated-notice";
+import { documentText } from "../documents/text";
 import { useMissingDetail } from "../organization/missing-detail";
 
 const text = defineText({
   en: {
     title: "Issue the invoices",
     issue: (hunters: number) => `Issue invoices for ${counted(hunters, "hunter")}`,
+    confirm: (month: string) => `Issue the invoices for ${month}?`,
+    deliveries: (count: number) => counted(count, "delivery", "deliveries"),
     allIssued: "Every graded delivery is on an invoice.",
     ungraded: (count: number) => `${counted(count, "animal is", "animals are")} not graded yet, and will be left out.`,
     progress: (done: number, total: number) => `${done} of ${total} issued`,
@@ -38,6 +41,8 @@ const text = defineText({
   ja: {
     title: "仕入明細書を発行",
     issue: (hunters) => `${hunters}人分をまとめて発行`,
+    confirm: (month) => `${month}分の仕入明細書を発行しますか？`,
+    deliveries: (count) => `${count}頭`,
     allIssued: "格付け済みの搬入は、すべて発行済みです。",
     ungraded: (count) => `格付け前の個体が${count}頭あります。仕入明細書には載りません。`,
     progress: (done, total) => `${total}人中 ${done}人分を発行しました`,
@@ -50,7 +55,8 @@ const text = defineText({
 });
 
 export function InvoiceSteps({ month, rows }: { month: Month; rows: MonthRow[] }) {
-  const t = useText(text);
+  const t = { ...useText(documentText), ...useText(text) };
+  const language = useLanguage();
   const [progress, setProgress] = useState<{ done: number; total: number }>();
   const [problem, setProblem] = useState<string>();
   const noNumber = useMissingDetail("invoiceRegNo");
@@ -58,10 +64,16 @@ export function InvoiceSteps({ month, rows }: { month: Month; rows: MonthRow[] }
   const waiting = rows.filter(({ uninvoiced }) => uninvoiced > 0);
   const ungraded = sum(rows.map((row) => row.ungraded));
   const onPaper = rows.filter((row) => row.onPaper && row.deliveries > row.ungraded).length;
+  const invoiced = rows.filter((row) => row.deliveries > row.ungraded + row.uninvoiced);
 
   // The server invoices only what is not invoiced yet, so after any failure this can simply run again.
   async function issueAll() {
-    if (!(await ask({ title: t.issue(waiting.length), warnings: [ungraded > 0 && t.ungraded(ungraded)] }))) return;
+    const confirmed = await ask({
+      title: t.confirm(formatMonth(month, language)),
+      warnings: [ungraded > 0 && t.ungraded(ungraded), t.final],
+      rows: waiting.map(({ hunter, uninvoiced }) => ({ label: hunter.displayName, value: t.deliveries(uninvoiced) })),
+    });
+    if (!confirmed) return;
     setProblem(undefined);
     for (const [done, { hunter }] of waiting.entries()) {
       setProgress({ done, total: waiting.length });
@@ -116,11 +128,17 @@ export function InvoiceSteps({ month, rows }: { month: Month; rows: MonthRow[] }
           <Button
             kind="outlined"
             label={t.paper(onPaper)}
-            disabled={onPaper === 0}
+            disabled={!invoiced.some((row) => row.onPaper)}
             needsNetwork
             onPress={() => print("paper")}
           />
-          <Button kind="outlined" label={t.all} needsNetwork onPress={() => print("all")} />
+          <Button
+            kind="outlined"
+            label={t.all}
+            disabled={invoiced.length === 0}
+            needsNetwork
+            onPress={() => print("all")}
+          />
         </Row>
       </Step>
     </>

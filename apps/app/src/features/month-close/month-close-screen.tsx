@@ -1,10 +1,11 @@
 import { type MonthRow, monthCloseApi } from "@game-meat/contract/month-close";
-import { addMonths, isMonth, japanMonth } from "@game-meat/domain/calendar";
+import { addMonths, formatMonth, isMonth, japanMonth } from "@game-meat/domain/calendar";
 import { formatYen, sum } from "@game-meat/domain/units";
 import { useRead } from "../../api/reads";
-import { defineText, useText } from "../../i18n/language";
+import { defineText, useLanguage, useText } from "../../i18n/language";
 import type { Params } from "../../navigation/screens";
 import { useNavigate } from "../../navigation/use-navigate";
+import { Button } from "../../ui/button";
 import { Stack } from "../../ui/layout";
 import { Screen } from "../../ui/screen";
 import { MonthSelect } from "../../ui/select";
@@ -24,6 +25,7 @@ const text = defineText({
     dueYen: "Due",
     total: "Total",
     empty: "No deliveries and nothing due in this month",
+    open: (month: string) => `Open ${month}`,
   },
   ja: {
     month: "対象月",
@@ -35,6 +37,7 @@ const text = defineText({
     dueYen: "未払額",
     total: "合計",
     empty: "この月の搬入と未払いはありません",
+    open: (month) => `${month}分を見る`,
   },
 });
 
@@ -44,7 +47,9 @@ type TableRow = Pick<MonthRow, "hunter" | (typeof FIGURES)[number]>;
 export default function MonthCloseScreen(params: Params<"MonthClose">) {
   const t = useText(text);
   const { go, setParams } = useNavigate();
-  const month = params.month && isMonth(params.month) ? params.month : addMonths(japanMonth(Date.now()), -1);
+  const language = useLanguage();
+  const thisMonth = japanMonth(Date.now());
+  const month = params.month && isMonth(params.month) ? params.month : addMonths(thisMonth, -1);
 
   const columns: Column<TableRow>[] = [
     { title: t.hunter, flex: 1.3, cell: ({ hunter }) => hunter.displayName },
@@ -71,7 +76,15 @@ export default function MonthCloseScreen(params: Params<"MonthClose">) {
       <Loaded read={useRead(monthCloseApi.get, { query: { month } })}>
         {(overview) =>
           overview.rows.length === 0 && !overview.openFile ? (
-            <Empty title={t.empty} />
+            <Empty title={t.empty}>
+              {month !== thisMonth && (
+                <Button
+                  kind="outlined"
+                  label={t.open(formatMonth(thisMonth, language))}
+                  onPress={() => setParams({ month: thisMonth })}
+                />
+              )}
+            </Empty>
           ) : (
             <>
               <Stack gap="none" style={{ maxWidth: 720 }}>

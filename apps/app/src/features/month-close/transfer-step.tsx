@@ -1,5 +1,5 @@
 import { type MonthOverview, monthCloseApi, type TransferFile } from "@game-meat/contract/month-close";
-import { addDays, earlierOf, formatDay, formatMonth, japanDay, type Month } from "@game-meat/domain/calendar";
+import { earlierOf, formatDay, formatMonth, japanDay, type Month } from "@game-meat/domain/calendar";
 import { formatYen, sum } from "@game-meat/domain/units";
 import Download from "lucide-react-native/icons/download";
 import Landmark from "lucide-react-native/icons/landmark";
@@ -19,6 +19,7 @@ import { ListRow } from "../../ui/rows";
 import { Step } from "../../ui/step";
 import { Text } from "../../ui/text";
 import { space } from "../../ui/theme";
+import { banksAreClosed, nextBankDay } from "./bank-days";
 
 const text = defineText({
   en: {
@@ -31,7 +32,12 @@ const text = defineText({
     markPaid: "Mark as paid",
     cancelFile: "Cancel the file",
     batch: (hunters: number, yen: string) => `${counted(hunters, "hunter")}, ${yen}`,
-    nothingDue: "Nothing is due by transfer.",
+    hunters: (count: number) => counted(count, "hunter"),
+    recipients: "Paid to",
+    total: "Total",
+    holidayHint: "Check that it is not a public holiday.",
+    banksClosed: "Banks are closed on this day.",
+    allPaid: "Everything up to this month is paid.",
     leftOut: "Left out of the file, as their bank details will not do:",
     notPaying: "Making the file pays nobody. Send it to your bank, then mark it as paid here.",
     uninvoiced: "Some deliveries have no invoice yet, so their rounding is not included.",
@@ -48,8 +54,13 @@ const text = defineText({
     markPaid: "振込済みにする",
     cancelFile: "ファイルを取り消す",
     batch: (hunters, yen) => `${hunters}人、${yen}`,
-    nothingDue: "振込できる未払いはありません。",
-    leftOut: "口座情報に不備があるため、次の方はファイルに入りません。",
+    hunters: (count) => `${count}人`,
+    recipients: "振込先",
+    total: "合計",
+    holidayHint: "祝日でないことを確かめてください。",
+    banksClosed: "この日は銀行の休業日です。",
+    allPaid: "この月までの分は、すべて支払済みです。",
+    leftOut: "次の方は、口座を登録・訂正するまで振込ファイルに入りません。",
     notPaying: "ファイルを作成しただけでは支払いになりません。銀行に送信したあと、ここで振込済みにしてください。",
     uninvoiced: "仕入明細書が未発行の搬入があるため、その端数調整は含まれません。",
     open: (month) => `${month}分のファイルは、まだ振込済みになっていません。`,
@@ -58,6 +69,11 @@ const text = defineText({
 });
 
 const download = ({ id }: TransferFile) => fetchFile(monthCloseApi.downloadFile, { params: { id } });
+
+const batchRows = (t: typeof text.en, hunters: number, totalYen: number) => [
+  { label: t.recipients, value: t.hunters(hunters) },
+  { label: t.total, value: formatYen(totalYen), total: true },
+];
 
 function OpenFile({ file }: { file: TransferFile }) {
   const t = { ...useText(commonText), ...useText(text) };
@@ -71,8 +87,11 @@ function OpenFile({ file }: { file: TransferFile }) {
     initial: { paidOn: earlierOf(file.payOn, today) },
     request: (body) => ({ params, body }),
     confirm: {
-      title: `${t.markPaid}: ${batch}`,
-      summary: ({ paidOn }) => [{ label: t.paidOn, value: formatDay(paidOn, language) }],
+      title: t.markPaid,
+      summary: ({ paidOn }) => [
+        { label: t.paidOn, value: formatDay(paidOn, language) },
+        ...batchRows(t, file.count, file.totalYen),
+      ],
     },
   });
   const cancel = () =>
@@ -107,18 +126,27 @@ function NewFile({ month, overview: { rows, payerProblem } }: { month: Month; ov
   const form = useRecordForm({
     route: monthCloseApi.makeFile,
     draft: `new transfer file ${month}`,
-    initial: { payOn: addDays(japanDay(Date.now()), 1) },
+    initial: { payOn: nextBankDay(japanDay(Date.now())) },
     request: ({ payOn }) => ({ body: { month, payOn, expectedTotalYen } }),
     confirm: {
-      title: `${t.make}: ${batch}`,
-      summary: ({ payOn }) => [{ label: t.payOn, value: formatDay(payOn, language) }],
-      review: () => ({ warnings: [t.notPaying, payable.some(({ uninvoiced }) => uninvoiced > 0) && t.uninvoiced] }),
+      title: t.make,
+      summary: ({ payOn }) => [
+        { label: t.payOn, value: formatDay(payOn, language) },
+        ...batchRows(t, payable.length, expectedTotalYen),
+      ],
+      review: ({ payOn }) => ({
+        warnings: [
+          banksAreClosed(payOn) && t.banksClosed,
+          t.notPaying,
+          payable.some(({ uninvoiced }) => uninvoiced > 0) && t.uninvoiced,
+        ],
+      }),
     },
     onSaved: download,
   });
   const editPayer = { label: t.payer, onPress: () => goTo("BankAccount", { id: orgId }) };
 
-  if (payable.length === 0) return <Text muted>{t.nothingDue}</Text>;
+  if (payable.length === 0) return rows.every(({ dueYen }) => dueYen <= 0) && <Text muted>{t.allPaid}</Text>;
   if (payerProblem) return <Notice tone="warning" text={payerProblem} action={editPayer} />;
   return (
     <>
@@ -126,7 +154,12 @@ function NewFile({ month, overview: { rows, payerProblem } }: { month: Month; ov
       <Text>{batch}</Text>
       <DateField form={form} name="payOn" label={t.payOn} />
       <Row wrap gap="sm">
-        <Button kind="outlined" label={t.make} needsNetwork onPress={form.submit} />
+        <Button
+          kind={rows.some(({ uninvoiced }) => uninvoiced > 0) ? "outlined" : "filled"}
+          label={t.make}
+          needsNetwork
+          onPress={form.submit}
+        />
         <Button kind="quiet" {...editPayer} />
       </Row>
     </>

@@ -16,16 +16,19 @@ import { Button } from "../../ui/button";
 import { Checkbox } from "../../ui/checkbox";
 import { Disclosure } from "../../ui/disclosure";
 import { Stack } from "../../ui/layout";
+import { usePerson } from "../users/person-select";
 import { paymentText, usePaymentMethods } from "./text";
 
 const text = defineText({
   en: {
+    paidTo: "Paid to",
     named: "For particular deliveries",
     namedCount: (count: number) => counted(count, "delivery", "deliveries"),
     excess: (yen: string) => `This is ${yen} more than is due. The excess carries forward.`,
     remove: "Delete the payment",
   },
   ja: {
+    paidTo: "支払先",
     named: "支払う搬入を指定する",
     namedCount: (count) => `${count}頭`,
     excess: (yen) => `未払額より ${yen} 多い金額です。超えた分は次回に繰り越します。`,
@@ -44,6 +47,7 @@ export function PaymentForm({ hunterId, balance, payment, onClose }: PaymentForm
   const t = { ...useText(commonText), ...useText(paymentText), ...useText(text) };
   const language = useLanguage();
   const isAdmin = useMay(paymentsApi.delete);
+  const hunter = usePerson(hunterId).data;
   const payable = Math.max(balance.dueYen - balance.awaitingTransferYen, 0);
   const {
     revision,
@@ -64,6 +68,7 @@ export function PaymentForm({ hunterId, balance, payment, onClose }: PaymentForm
       summary(values) {
         const amount = parseYen(values.yen);
         return [
+          { label: t.paidTo, value: hunter?.displayName ?? "" },
           { label: t.method, value: PAYMENT_METHOD_NAMES[values.method][language] },
           { label: t.paidOn, value: values.paidOn && formatDay(values.paidOn, language) },
           { label: t.named, value: values.captureIds.length > 0 ? t.namedCount(values.captureIds.length) : "" },
