@@ -68,7 +68,7 @@ export const commonText = defineText({
     search: "検索",
     showMore: "さらに表示",
     optional: "任意",
-    offline: "オフラインです。電波が戻るまで保存できません。下書きは残ります。",
+    offline: "オフラインです。入力は下書きに残り、電波が戻ると保存できます。",
     backOnline: "オンラインに戻りました",
     mayBeOld: "サーバーにつながりません。表示中の内容は古い場合があります。",
     unavailable: "サービスに接続できません。再試行してください",

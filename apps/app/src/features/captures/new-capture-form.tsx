@@ -6,13 +6,18 @@ import { useRecordForm } from "../../forms/use-record-form";
 import { defineText, useLanguage, useText } from "../../i18n/language";
 import { goHome, useNavigate } from "../../navigation/use-navigate";
 import { Button } from "../../ui/button";
+import { toastSuccess } from "../../ui/toast";
 import { CaptureFields } from "./capture-fields";
 import { captureBody, captureRows, newCaptureValues } from "./capture-values";
 import { correctCapture, createCapture, forgetPhotos } from "./save-capture";
 
 const text = defineText({
-  en: { confirm: "Save this capture?", keep: "Keep as a draft" },
-  ja: { confirm: "この内容で登録しますか？", keep: "下書きとして残す" },
+  en: { confirm: "Save this capture?", keep: "Keep as a draft", kept: "Kept. Send it when the signal returns." },
+  ja: {
+    confirm: "この内容で登録しますか？",
+    keep: "下書きとして残す",
+    kept: "下書きに残しました。電波が戻ったら送信してください。",
+  },
 });
 
 interface NewCaptureFormProps {
@@ -39,13 +44,18 @@ export function NewCaptureForm({ draft, habits, hunter }: NewCaptureFormProps) {
     onDiscarded: ({ photoIds }) => forgetPhotos(photoIds),
     onSaved: ({ id }) => replace(hunter ? "Reception" : "Capture", { id }),
   });
+
+  async function keep() {
+    await form.keepDraft();
+    toastSuccess(t.kept);
+    goHome();
+  }
+
   return (
     <FormScreen
       form={form}
       title={hunter?.displayName}
-      footer={
-        !online && !hunter && <Button kind="outlined" label={t.keep} onPress={() => form.keepDraft().then(goHome)} />
-      }
+      footer={!online && !hunter && <Button label={t.keep} onPress={keep} />}
     >
       <CaptureFields form={form} habits={habits} />
     </FormScreen>

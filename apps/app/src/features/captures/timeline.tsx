@@ -12,11 +12,19 @@ import { captureText } from "./text";
 const text = defineText({
   en: {
     title: "Progress",
+    ahead: {
+      registered: "Capture",
+      received: "Reception",
+      graded: "Grading",
+      butchered: "Butchering",
+      processed: "Processing",
+    },
     rank: (name: string) => `Rank ${name}`,
     yield: (pct: string) => `Yield ${pct}%`,
   },
   ja: {
     title: "進み具合",
+    ahead: { registered: "登録", received: "受入", graded: "格付け", butchered: "解体", processed: "加工" },
     rank: (name) => `ランク ${name}`,
     yield: (pct) => `歩留まり ${pct}%`,
   },
@@ -43,7 +51,7 @@ export function Timeline({ capture }: { capture: Capture }) {
         <Step
           key={status}
           icon={STATUS_LOOKS[status].icon}
-          title={STATUS_NAMES[status][language]}
+          title={lines[status] ? STATUS_NAMES[status][language] : t.ahead[status]}
           reached={lines[status] !== null}
           first={status === "registered"}
           last={status === "processed"}

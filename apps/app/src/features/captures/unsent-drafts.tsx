@@ -37,7 +37,7 @@ const text = defineText({
     title: "未送信の下書き",
     untitled: "下書き",
     send: (count) => `下書き${count}件を送信`,
-    confirm: "これらの捕獲を登録しますか？",
+    confirm: "この内容で登録しますか？",
     sent: (count) => `${count}件を登録しました`,
     unfinished: "入力が足りません。この下書きを開いて仕上げてください。",
   },

@@ -26,6 +26,7 @@ import { ShowMore } from "../../ui/show-more";
 import { Empty, Loaded } from "../../ui/states";
 import { captureText } from "../captures/text";
 import { usePerson } from "../users/person-select";
+import { taxYears } from "./tax-years";
 
 const text = defineText({
   en: {
@@ -84,37 +85,41 @@ function PeriodDetail({
   const language = useLanguage();
   const { from, to } = boundsOf(period);
   const pages = usePages(capturesApi.list, { query: { hunterId, receivedFrom: from, receivedTo: to } });
-  const ofYear = { params: { id: hunterId }, query: { year: Number(period.slice(0, 4)) } };
   return (
-    <>
-      <Section title={t.deliveries(name)}>
-        <Loaded read={pages}>
-          {(captures) =>
-            captures.map(({ id, reception, purchase, ...capture }) => (
-              <ListRow
-                key={id}
-                title={`${reception && formatDay(japanDay(reception.receivedAt), language)} · ${speciesName(capture, language)}`}
-                subtitle={t.carcass(formatKg(reception?.carcassGrams ?? 0))}
-                trailing={purchase ? formatYen(purchase.totalYen) : capture.condition ? "—" : t.ungraded}
-                onPress={() => goTo("Capture", { id })}
-              />
-            ))
-          }
-        </Loaded>
-        <ShowMore pages={pages} />
-        {totals.roundingYen !== 0 && <FactRow label={t.rounding} value={formatYen(totals.roundingYen)} />}
-        <FactRow total label={t.total} value={formatYen(totals.totalYen)} />
-        <ListRow
-          icon={Stamp}
-          title={t.confirmation}
-          onPress={() => fetchFile(exportsApi.deliveryConfirmations, { query: { from, to, hunterId } })}
-        />
-      </Section>
-      <Section title={t.forTax(ofYear.query.year)}>
-        <ListRow icon={FileText} title={t.statement} onPress={() => fetchFile(exportsApi.statement, ofYear)} />
-        <ListRow icon={Download} title={t.archive} onPress={() => fetchFile(exportsApi.yearArchive, ofYear)} />
-      </Section>
-    </>
+    <Section title={t.deliveries(name)}>
+      <Loaded read={pages}>
+        {(captures) =>
+          captures.map(({ id, reception, purchase, ...capture }) => (
+            <ListRow
+              key={id}
+              title={`${reception && formatDay(japanDay(reception.receivedAt), language)} · ${speciesName(capture, language)}`}
+              subtitle={t.carcass(formatKg(reception?.carcassGrams ?? 0))}
+              trailing={purchase ? formatYen(purchase.totalYen) : capture.condition ? "—" : t.ungraded}
+              onPress={() => goTo("Capture", { id })}
+            />
+          ))
+        }
+      </Loaded>
+      <ShowMore pages={pages} />
+      {totals.roundingYen !== 0 && <FactRow label={t.rounding} value={formatYen(totals.roundingYen)} />}
+      <FactRow total label={t.total} value={formatYen(totals.totalYen)} />
+      <ListRow
+        icon={Stamp}
+        title={t.confirmation}
+        onPress={() => fetchFile(exportsApi.deliveryConfirmations, { query: { from, to, hunterId } })}
+      />
+    </Section>
+  );
+}
+
+function TaxPapers({ hunterId, year }: { hunterId: string; year: number }) {
+  const t = useText(text);
+  const ofYear = { params: { id: hunterId }, query: { year } };
+  return (
+    <Section title={t.forTax(year)}>
+      <ListRow icon={FileText} title={t.statement} onPress={() => fetchFile(exportsApi.statement, ofYear)} />
+      <ListRow icon={Download} title={t.archive} onPress={() => fetchFile(exportsApi.yearArchive, ofYear)} />
+    </Section>
   );
 }
 
@@ -163,6 +168,13 @@ export default function HistoryScreen(params: Params<"History">) {
                 )}
               </Section>
               <PeriodDetail hunterId={hunterId} period={shown.period} name={nameOf(shown.period)} totals={shown} />
+              {taxYears(
+                items.map(({ period }) => period),
+                shown.period,
+                japanDay(Date.now()),
+              ).map((year) => (
+                <TaxPapers key={year} hunterId={hunterId} year={year} />
+              ))}
             </>
           );
         }}
