@@ -85,3 +85,11 @@ test("a lot's labels lead to what they lack, and number its packs", async ({ p, 
   await expect(field(staff, "Labels")).toHaveValue("3");
   expect(textOf(await downloadOf(staff, () => button(staff, "Print").click())).match(/鹿ロース/g)).toHaveLength(3);
 });
+
+test("an animal is held for a test without any typing", async ({ p, open }) => {
+  const staff = await open(p.staff, `/captures/${(await p.received()).id}`);
+  await button(staff, "Hold for a test").click();
+  await choose(staff, "Swine fever");
+  await save(staff);
+  await expect(seen(staff, "Hold: Swine fever · Awaiting the test result")).toBeVisible();
+});

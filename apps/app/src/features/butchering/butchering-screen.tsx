@@ -21,7 +21,7 @@ import { Notice } from "../../ui/notice";
 import { RunningTotal } from "../../ui/running-total";
 import { LoadedScreen, Screen } from "../../ui/screen";
 import { Empty } from "../../ui/states";
-import { AnimalHeading, animalName } from "../captures/animal-heading";
+import { AnimalHeading, huntersAnimal } from "../captures/animal-heading";
 import { useCapture } from "../captures/use-capture";
 import { PartWeightRow } from "../purchases/part-weight-row";
 import { gradingText } from "../purchases/text";
@@ -86,7 +86,7 @@ function ButcheringForm({
       };
     },
     confirm: {
-      title: t.confirm(animalName(capture, language)),
+      title: t.confirm(huntersAnimal(capture, language)),
       summary: (values) => [
         ...cuts.map((cut) => ({ label: cut.name, value: weightOrNothing(values.weights[cut.id]) })),
         { label: t.loss, value: weightOrNothing(values.lossGrams) },

@@ -10,8 +10,14 @@ import { RADIUS, space, useColors } from "../../ui/theme";
 import { TagNumber } from "./tag-number";
 import { captureText } from "./text";
 
-export const animalName = (capture: Pick<CaptureSummary, "species" | "speciesOther" | "hunter">, language: Language) =>
+type Animal = Pick<CaptureSummary, "species" | "speciesOther" | "hunter">;
+
+export const animalName = (capture: Animal, language: Language) =>
   `${speciesName(capture, language)} · ${capture.hunter.displayName}`;
+
+/** For use inside a sentence, where `animalName` would read as if the hunter were meant. */
+export const huntersAnimal = (capture: Animal, language: Language) =>
+  captureText[language].ofHunter(capture.hunter.displayName, speciesName(capture, language));
 
 /** Says which animal a screen of the processor's is about. */
 export function AnimalHeading({ capture }: { capture: CaptureSummary }) {

@@ -87,7 +87,7 @@ export function PlaceFields({ form, places, gps }: PlaceFieldsProps) {
         </Labelled>
       )}
       <TextField form={form} name="placeName" label={t.placeName} />
-      <Labelled label={t.position} hint={problem ? t[problem] : mapOpen ? t.tapMap : t.secret}>
+      <Labelled label={t.position} hint={problem ? t[problem] : mapOpen ? t.tapMap : gps ? t.secret : undefined}>
         <Row wrap gap="sm">
           {gps && (!problem || problem === "failed") && (
             <Button grow kind="outlined" icon={LocateFixed} label={t.gps} onPress={askGps} />

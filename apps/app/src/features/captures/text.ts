@@ -6,6 +6,7 @@ export const captureText = defineText({
   en: {
     code: "Code",
     hunter: "Hunter",
+    ofHunter: (hunter: string, species: string) => `${hunter}'s ${species.toLowerCase()}`,
     status: "Status",
     species: "Species",
     speciesOther: "Kind of animal",
@@ -43,6 +44,7 @@ export const captureText = defineText({
   ja: {
     code: "個体番号",
     hunter: "捕獲者",
+    ofHunter: (hunter, species) => `${hunter}さんの${species}`,
     status: "状態",
     species: "獣種",
     speciesOther: "動物の種類",

@@ -98,7 +98,7 @@ function DocumentDetail({ document }: { document: Document & { fileUrl: string }
       documentsApi.delete,
       { params, query: { confirm: number } },
       {
-        confirm: { title: `${t.delete}: ${number}`, message: t.deleteEffect, typeToConfirm: number },
+        confirm: { title: t.confirmDelete(number), message: t.deleteEffect, typeToConfirm: number },
         doneMessage: t.deleted,
         onDone: () => openFromMenu("Documents"),
       },

@@ -9,6 +9,7 @@ import { useNavigate } from "../../navigation/use-navigate";
 import { Badge } from "../../ui/badge";
 import { Button } from "../../ui/button";
 import { Section } from "../../ui/layout";
+import { Notice } from "../../ui/notice";
 import { ListRow } from "../../ui/rows";
 import { Screen } from "../../ui/screen";
 import { Text } from "../../ui/text";
@@ -21,6 +22,7 @@ const text = defineText({
     exists: "Already added",
     add: (count: number) => `Add ${counted(count, "hunter")}`,
     added: "Added. You can print their invites now.",
+    nobodyNew: "Everybody in this file has been added already.",
     more: (count: number) => `and ${count} more`,
   },
   ja: {
@@ -29,6 +31,7 @@ const text = defineText({
     exists: "登録済み",
     add: (count) => `${count}人を追加する`,
     added: "追加しました。招待状を印刷できます。",
+    nobodyNew: "この名簿の方は、全員登録済みです。",
     more: (count) => `ほか${count}人`,
   },
 });
@@ -53,19 +56,16 @@ export default function ImportHuntersScreen() {
   return (
     <Screen
       footer={
-        preview && (
-          <Button
-            label={t.add(added)}
-            disabled={added === 0 || errors.length > 0}
-            needsNetwork
-            onPress={() => save(preview.body)}
-          />
+        preview &&
+        added > 0 && (
+          <Button label={t.add(added)} disabled={errors.length > 0} needsNetwork onPress={() => save(preview.body)} />
         )
       }
     >
       <Text>{t.lead}</Text>
       <FileButtons template={importsApi.huntersTemplate} onFile={read} />
       <ImportProblems errors={errors} />
+      {rows.length > 0 && added === 0 && errors.length === 0 && <Notice text={t.nobodyNew} />}
       {preview && (
         <Section title={t.preview}>
           {rows

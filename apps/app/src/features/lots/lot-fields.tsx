@@ -19,6 +19,7 @@ import { AnimalPicker } from "./animal-picker";
 import { LabelFields } from "./label-fields";
 import { drawnBy, type LotsValues, newSourceOf } from "./lot-values";
 import { lotText } from "./text";
+import { UsualProducts } from "./usual-products";
 
 const text = defineText({
   en: {
@@ -65,6 +66,12 @@ export function LotFields({ form, at }: { form: RecordForm<LotsValues>; at: numb
   const { fields: sources, append, remove } = useFieldArray({ control: form.control, name: `lots.${at}.sources` });
   const taken = sources.map(({ captureId }) => captureId);
   const lot = form.values.lots[at];
+  const correcting = form.values.revision !== undefined;
+
+  function nameProduct(name: string) {
+    form.setValue(`lots.${at}.productName`, name);
+    form.clearError(`lots.${at}.productName`);
+  }
 
   function add(capture: CaptureSummary) {
     if (!taken.includes(capture.id)) append(newSourceOf(capture, language, form.values.lots));
@@ -73,7 +80,10 @@ export function LotFields({ form, at }: { form: RecordForm<LotsValues>; at: numb
 
   return (
     <Stack gap="xl">
-      <TextField form={form} name={`lots.${at}.productName`} label={t.productName} />
+      <Stack gap="sm">
+        <TextField form={form} name={`lots.${at}.productName`} label={t.productName} />
+        {!correcting && <UsualProducts value={lot?.productName} onChange={nameProduct} />}
+      </Stack>
       <Labelled label={t.sources}>
         {sources.map(({ id, captureId, name }, place) => (
           <Row key={id} gap="none">
@@ -94,7 +104,7 @@ export function LotFields({ form, at }: { form: RecordForm<LotsValues>; at: numb
       />
       <DateField form={form} name={`lots.${at}.producedOn`} label={t.producedOn} />
       <ChoiceField form={form} name={`lots.${at}.use`} label={t.use} choices={choicesOf(MEAT_USE_NAMES, language)} />
-      <Disclosure title={t.forLabel} startsOpen={form.values.revision !== undefined}>
+      <Disclosure title={t.forLabel} startsOpen={correcting}>
         <LabelFields form={form} at={at} />
       </Disclosure>
       {picking && <AnimalPicker taken={taken} onPick={add} onClose={() => setPicking(false)} />}

@@ -37,7 +37,7 @@ export function LotRow({
   return (
     <ListRow
       title={lot.productName}
-      subtitle={`${lot.number} · ${formatDay(lot.producedOn, language)} · ${formatKg(lot.grams)}`}
+      subtitle={`${lot.number} · ${formatKg(lot.grams)}\n${t.producedOn} ${formatDay(lot.producedOn, language)}`}
       selected={selected}
       onPress={onPress}
       trailing={

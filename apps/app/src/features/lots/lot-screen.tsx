@@ -6,9 +6,7 @@ import { formatKg, formatYen } from "@game-meat/domain/units";
 import History from "lucide-react-native/icons/history";
 import Pencil from "lucide-react-native/icons/pencil";
 import Siren from "lucide-react-native/icons/siren";
-import Tag from "lucide-react-native/icons/tag";
 import Trash from "lucide-react-native/icons/trash-2";
-import Truck from "lucide-react-native/icons/truck";
 import Waypoints from "lucide-react-native/icons/waypoints";
 import { useState } from "react";
 import { useRead } from "../../api/reads";
@@ -19,7 +17,7 @@ import { useLanguage, useText } from "../../i18n/language";
 import type { Params } from "../../navigation/screens";
 import { goTo, openFromMenu } from "../../navigation/use-navigate";
 import { Button } from "../../ui/button";
-import { Section, Stack } from "../../ui/layout";
+import { Row, Section, Stack } from "../../ui/layout";
 import { Notice } from "../../ui/notice";
 import { FactRow, ListRow } from "../../ui/rows";
 import { LoadedScreen, Screen } from "../../ui/screen";
@@ -49,16 +47,19 @@ function LotDetail({ lot }: { lot: Lot }) {
       lotsApi.delete,
       { params: { id }, query: { confirm: number } },
       {
-        confirm: { title: `${t.delete}: ${lot.productName}`, typeToConfirm: number },
+        confirm: { title: t.confirmDelete(lot.productName), typeToConfirm: number },
         doneMessage: t.deleted,
         onDone: () => openFromMenu("Lots"),
       },
     );
-  const ship = !lot.stopped && lot.onHandGrams > 0 && (
-    <Button icon={Truck} label={t.ship} onPress={() => setDialog({})} />
+  const footer = !lot.stopped && (
+    <Row wrap gap="sm" style={{ alignItems: "stretch" }}>
+      <Button kind="outlined" grow={lot.onHandGrams === 0} label={t.labels} onPress={() => setDialog("labels")} />
+      {lot.onHandGrams > 0 && <Button grow label={t.ship} onPress={() => setDialog({})} />}
+    </Row>
   );
   return (
-    <Screen title={lot.productName} actions={<LotBadge lot={lot} />} footer={ship}>
+    <Screen title={lot.productName} actions={<LotBadge lot={lot} />} footer={footer}>
       {lot.stopped && <Notice tone="danger" text={shipmentRefusals.lot_stopped.definition[language]} />}
       <Stack gap="none">
         <FactRow label={t.lot} value={number} />
@@ -95,7 +96,6 @@ function LotDetail({ lot }: { lot: Lot }) {
         </Section>
       )}
       <Stack gap="none">
-        <ListRow icon={Tag} title={t.labels} onPress={() => setDialog("labels")} />
         <ListRow icon={Waypoints} title={t.trace} onPress={() => goTo("LotTrace", { id })} />
         <ListRow icon={Siren} title={t.recall} onPress={() => goTo("Recall", { id })} />
         <ListRow icon={Pencil} title={t.correct} onPress={() => goTo("EditLot", { id })} />

@@ -95,7 +95,7 @@ export function lotRows(lot: LotValues, language: Language) {
     { label: t.process, value: lot.process && PROCESS_NAMES[lot.process][language] },
     { label: t.expiresOn, value: lot.expiresOn && formatDay(lot.expiresOn, language) },
     { label: t.storage, value: lot.storage && STORAGE_NAMES[lot.storage][language] },
-    { label: t.metalDetected, value: lot.metalDetected ? t.yes : "" },
+    { label: t.metalDetection, value: lot.metalDetected ? t.yes : "" },
     ...lot.sources.map(({ name, grams }) => ({ label: name, value: weightOrNothing(grams) })),
   ];
 }

@@ -19,7 +19,7 @@ export const gradingText = defineText({
       `The parts weigh ${parts}, more than the carcass (${carcass}). Check the decimal points.`,
   },
   ja: {
-    confirm: (animal) => `${animal} の買取を保存しますか？`,
+    confirm: (animal) => `${animal}の買取を保存しますか？`,
     goOn: "保存して次をスキャン",
     basis: "買取方法",
     parts: "部位ごと",

@@ -5,7 +5,7 @@ import { isRefused, partsOutweighCarcass, type QuoteRefusal, quotePurchase } fro
 import { formatKg, formatYen, sum } from "@game-meat/domain/units";
 import { useRecordForm } from "../../forms/use-record-form";
 import { useLanguage, useText } from "../../i18n/language";
-import { animalName } from "../captures/animal-heading";
+import { huntersAnimal } from "../captures/animal-heading";
 import { captureText } from "../captures/text";
 import { type GradingValues, gradingOf, takeSoFar, valuesOfPurchase } from "./grading-values";
 import { gradingText } from "./text";
@@ -86,7 +86,7 @@ export function useGradingForm({ capture, own, current }: GradingContext, onSave
       };
     },
     confirm: {
-      title: t.confirm(animalName(capture, language)),
+      title: t.confirm(huntersAnimal(capture, language)),
       summary,
       review: (_, { body: { parts } }) => ({
         warnings: [

@@ -14,7 +14,7 @@ import { defineText, useLanguage, useText } from "../../i18n/language";
 import type { Params } from "../../navigation/screens";
 import { useNavigate } from "../../navigation/use-navigate";
 import { LoadedScreen } from "../../ui/screen";
-import { animalName } from "../captures/animal-heading";
+import { huntersAnimal } from "../captures/animal-heading";
 import { captureText } from "../captures/text";
 import { useCapture } from "../captures/use-capture";
 import { unfitWarning } from "../safety/hand-over-check";
@@ -29,7 +29,7 @@ const text = defineText({
     priceMoves: "This changes the price. The hunter will be notified.",
   },
   ja: {
-    confirm: (animal) => `${animal} を受け入れますか？`,
+    confirm: (animal) => `${animal}を受け入れますか？`,
     receive: "受け入れる",
     fever: "この体温は発熱の疑いがあります。",
     goOn: "受け入れて格付けへ",
@@ -61,7 +61,7 @@ function NewReception({ capture }: { capture: Capture }) {
     initial,
     request: (values, take) => ({ body: { code, ...bodyOf(values, take) } }),
     confirm: {
-      title: t.confirm(animalName(capture, language)),
+      title: t.confirm(huntersAnimal(capture, language)),
       summary: (values) => rowsOf(values, language),
       review: (_, { body: { temperatureTenths } }) => ({
         warnings: [

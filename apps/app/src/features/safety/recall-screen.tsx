@@ -1,7 +1,6 @@
 import { type Recall, safetyApi } from "@game-meat/contract/safety";
 import { formatDay } from "@game-meat/domain/calendar";
 import { formatKg, sum } from "@game-meat/domain/units";
-import Printer from "lucide-react-native/icons/printer";
 import { fetchFile } from "../../api/files";
 import { useRead } from "../../api/reads";
 import { perform } from "../../forms/perform";
@@ -59,17 +58,20 @@ function RecallList({ id, recall: { origins, lots, sameDay } }: { id: string; re
     confirmLabel: t.hold,
     destructive: true,
   };
+  const allStopped = [...origins, ...sameDay].every(({ condition }) => condition);
+  // Holding stays on offer, since a hold for a test does not mark the public pages.
   const footer = (
     <Row wrap gap="sm" style={{ alignItems: "stretch" }}>
       <Button
-        kind="outlined"
-        icon={Printer}
+        kind={allStopped ? "filled" : "outlined"}
+        grow={allStopped}
         label={t.print}
         needsNetwork
         onPress={() => fetchFile(safetyApi.recallPdf, { params: { id } }, "print")}
       />
       <Button
-        grow
+        kind={allStopped ? "outlined" : "filled"}
+        grow={!allStopped}
         destructive
         label={t.hold}
         needsNetwork
@@ -86,7 +88,7 @@ function RecallList({ id, recall: { origins, lots, sameDay } }: { id: string; re
   const none = <ListRow title={t.none} />;
   return (
     <Screen footer={footer}>
-      {[...origins, ...sameDay].every(({ condition }) => condition) && <Notice text={t.stopped} />}
+      {allStopped && <Notice text={t.stopped} />}
       <Section title={t.buyers} aside={<Text strong>{formatKg(sum(shipments.map(({ grams }) => grams)))}</Text>}>
         {shipments.length === 0 && none}
         {shipments.map(({ id: key, buyerName, buyerContact, shippedOn, grams, lot }) => (

@@ -28,7 +28,7 @@ export function RestrictForm({ capture, kind, onClose, onSaved }: RestrictFormPr
     route: ROUTES[kind],
     draft: `${kind} ${capture.id}`,
     initial: {
-      reason: unfitFindings(capture.hygiene, language).join(" / "),
+      reason: unfitFindings(capture.hygiene, language).join(" / ") || (kind === "hold" ? t.awaitingResult : ""),
       test: "other" as Test,
       grams: "",
       ...noDeduction(capture),
@@ -43,8 +43,9 @@ export function RestrictForm({ capture, kind, onClose, onSaved }: RestrictFormPr
       },
     }),
     confirm: {
-      title: `${t[kind]}: ${animalName(capture, language)}`,
+      title: t[kind],
       summary: (values) => [
+        { label: t.animal, value: animalName(capture, language) },
         { label: t.reason, value: values.reason },
         { label: t.test, value: kind === "hold" ? TEST_NAMES[values.test][language] : "" },
         ...(kind === "condemnation"

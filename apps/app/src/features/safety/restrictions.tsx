@@ -18,7 +18,7 @@ export function describeRestriction({ kind, test, grams, reason, result }: Restr
     reason,
     result && RESULT_NAMES[result][language],
   ];
-  return `${RESTRICTION_NAMES[kind][language]}: ${details.filter(Boolean).join(" · ")}`;
+  return safetyText[language].because(RESTRICTION_NAMES[kind][language], details.filter(Boolean).join(" · "));
 }
 
 /** What stands against an animal now, with the way to lift it. */

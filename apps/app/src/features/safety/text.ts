@@ -3,7 +3,10 @@ import { defineText } from "../../i18n/language";
 export const safetyText = defineText({
   en: {
     title: "Food safety",
+    animal: "Animal",
     reason: "Reason",
+    awaitingResult: "Awaiting the test result",
+    because: (kind: string, details: string) => `${kind}: ${details}`,
     reasonShown: "The hunter sees this.",
     test: "Test",
     result: "Result",
@@ -32,7 +35,10 @@ export const safetyText = defineText({
   },
   ja: {
     title: "衛生管理",
+    animal: "個体",
     reason: "理由",
+    awaitingResult: "検査結果待ち",
+    because: (kind, details) => `${kind}：${details}`,
     reasonShown: "捕獲者にも表示されます。",
     test: "検査",
     result: "検査結果",

@@ -19,6 +19,7 @@ export const shipmentText = defineText({
   en: {
     shipments: "Shipments",
     ship: "Record a shipment",
+    confirmShipment: (product: string) => `Record this shipment of ${product}?`,
     buyerName: "Buyer",
     buyerContact: "Contact",
     contactHint: "Needed to reach them in a recall.",
@@ -30,6 +31,7 @@ export const shipmentText = defineText({
   ja: {
     shipments: "出荷",
     ship: "出荷を記録",
+    confirmShipment: (product) => `「${product}」の出荷を記録しますか？`,
     buyerName: "出荷先",
     buyerContact: "連絡先",
     contactHint: "回収のときの連絡に使います。",
@@ -56,7 +58,7 @@ export function ShipmentForm({ lot, shipment, onClose }: { lot: Lot; shipment?: 
       body: { ...values, grams: take("grams", parseWeight(values.grams)) },
     }),
     confirm: {
-      title: `${t.ship}: ${lot.productName}`,
+      title: t.confirmShipment(lot.productName),
       summary: (values) => [
         { label: t.buyerName, value: values.buyerName },
         { label: t.buyerContact, value: values.buyerContact },

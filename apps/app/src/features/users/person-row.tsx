@@ -13,12 +13,25 @@ export function AccountBadge({ person }: { person: User }) {
   return person.hasPassword ? null : <Badge tone="neutral" icon={Mail} label={t.invited} />;
 }
 
-export function PersonRow({ person, ...row }: { person: User; selected?: boolean; onPress(): void }) {
+interface PersonRowProps {
+  person: User;
+  selected?: boolean;
+  /** In a picker, where it makes no difference whether they have signed in. */
+  picking?: boolean;
+  onPress(): void;
+}
+
+export function PersonRow({ person, picking, ...row }: PersonRowProps) {
   const language = useLanguage();
   const subtitle = [person.role !== "hunter" && ROLE_NAMES[person.role][language], person.kana, person.phone]
     .filter(Boolean)
     .join(" · ");
   return (
-    <ListRow {...row} title={person.displayName} subtitle={subtitle} trailing={<AccountBadge person={person} />} />
+    <ListRow
+      {...row}
+      title={person.displayName}
+      subtitle={subtitle}
+      trailing={!(picking && person.active) && <AccountBadge person={person} />}
+    />
   );
 }

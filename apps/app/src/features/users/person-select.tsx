@@ -25,7 +25,7 @@ export function PersonPicker({ group, onPick }: { group?: Group; onPick(person: 
           people.length === 0 ? (
             <Empty title={t.nobody} />
           ) : (
-            people.map((person) => <PersonRow key={person.id} person={person} onPress={() => onPick(person)} />)
+            people.map((person) => <PersonRow key={person.id} picking person={person} onPress={() => onPick(person)} />)
           )
         }
       </Loaded>
