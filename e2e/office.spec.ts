@@ -23,7 +23,9 @@ test("an invoice shows the registration number and tax by rate, and its hunter g
   await confirm(staff, "Issue");
   await expect(staff).toHaveURL(/documents\/[0-9a-f-]{36}/);
 
-  const hunter = await open(p.hunter, "/documents");
+  const hunter = await open(p.hunter, "/notifications");
+  await expect(button(hunter, /^An invoice is ready to check INV-/)).toBeVisible();
+  await hunter.goto("/documents");
   await button(hunter, /INV-/).click();
   const text = textOf(await downloadOf(hunter, () => button(hunter, /^(Download|Share)/).click()));
   for (const expected of [NUMBER, "8%", "13,500", "1,080", "14,580"]) expect(text).toContain(expected);

@@ -152,7 +152,7 @@ function NewFile({ month, overview: { rows, payerProblem } }: { month: Month; ov
     <>
       {form.problem ? <Notice tone="danger" text={form.problem} /> : null}
       <Text>{batch}</Text>
-      <DateField form={form} name="payOn" label={t.payOn} />
+      <DateField form={form} name="payOn" label={t.payOn} hint={t.holidayHint} />
       <Row wrap gap="sm">
         <Button
           kind={rows.some(({ uninvoiced }) => uninvoiced > 0) ? "outlined" : "filled"}
