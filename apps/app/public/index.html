@@ -12,6 +12,7 @@
       html, body, #root { height: 100%; }
       body { overflow: hidden; background: #faf7f0; }
       #root { display: flex; }
+      html:lang(ja) { word-break: auto-phrase; line-break: strict; }
       :focus-visible { outline: 3px solid #2f7d55; outline-offset: -1px; }
       @media (prefers-color-scheme: dark) {
         body { background: #151a17; }
