@@ -80,3 +80,17 @@ test("an optional date can be cleared", async ({ p, open }) => {
   await expect(seen(page, /^Saved$/)).toBeVisible();
   expect((await p.admin.call(usersApi.get, { params: p.hunter })).registeredTo).toBeNull();
 });
+
+test("the large keys leave the field that they type into in view", async ({ p, open }) => {
+  const page = await open(p.staff, `/captures/${(await p.received()).id}/grading`);
+  await field(page, "Shoulder").click();
+  await button(page, "Large keys").click();
+  await expect(field(page, "Shoulder")).toBeInViewport({ ratio: 0.9 });
+});
+
+test("a choice left open asks to be chosen, not typed", async ({ p, open }) => {
+  const page = await open(p.hunter, "/captures/new", { locale: "ja-JP" });
+  await field(page, "場所の名前").fill("架空の沢");
+  await button(page, "保存").click();
+  await expect(page.getByText("選んでください")).toHaveCount(2);
+});

@@ -1,6 +1,7 @@
+import { REQUIRED } from "@game-meat/contract/core/shapes";
 import type { FieldValues } from "react-hook-form";
 import { commonText } from "../i18n/common-text";
-import { useText } from "../i18n/language";
+import { useLanguage, useText } from "../i18n/language";
 import { DateInput } from "../platform/date-input";
 import { Button } from "../ui/button";
 import { Checkbox } from "../ui/checkbox";
@@ -8,6 +9,7 @@ import { Chips, type Choice } from "../ui/chips";
 import { Labelled } from "../ui/labelled";
 import { Row, Stack } from "../ui/layout";
 import { TextBox, type TextBoxProps } from "../ui/text-box";
+import { formText } from "./text";
 import { type FieldProps, useField } from "./use-field";
 
 type TextFieldProps<Values extends FieldValues> = FieldProps<Values> &
@@ -66,9 +68,10 @@ export function ChoiceField<Values extends FieldValues>({
   choices,
   ...labels
 }: FieldProps<Values> & { choices: readonly Choice<string>[] }) {
+  const language = useLanguage();
   const { value, error, change } = useField({ form, name });
   return (
-    <Labelled {...labels} error={error}>
+    <Labelled {...labels} error={error === REQUIRED[language] ? formText[language].chooseOne : error}>
       <Chips
         label={labels.label}
         choices={choices}

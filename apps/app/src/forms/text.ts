@@ -3,6 +3,7 @@ import { defineText } from "../i18n/language";
 export const formText = defineText({
   en: {
     checkFields: "Check the marked fields",
+    chooseOne: "Choose one",
     draftRestored: "Your unsaved draft was restored.",
     discardDraft: "Discard draft",
     discardQuestion: "Discard this draft?",
@@ -16,6 +17,7 @@ export const formText = defineText({
   },
   ja: {
     checkFields: "印のついた項目を確認してください",
+    chooseOne: "選んでください",
     draftRestored: "保存前の下書きを復元しました。",
     discardDraft: "下書きを捨てる",
     discardQuestion: "この下書きを捨てますか？",

@@ -1,7 +1,7 @@
 import Delete from "lucide-react-native/icons/delete";
 import Grid from "lucide-react-native/icons/grid-3x3";
 import Keyboard from "lucide-react-native/icons/keyboard";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { type FieldValues, get, type Path } from "react-hook-form";
 import { defineText, useText } from "../i18n/language";
 import { preference } from "../preferences";
@@ -36,6 +36,13 @@ export function useWeightKeys<Values extends FieldValues>(form: RecordForm<Value
   // Like a selected field, a weight that was just moved to is replaced by the first key.
   const [typedSoFar, setTypedSoFar] = useState("");
 
+  // The keys can come up over the very field that they type into. Focusing it brings it back into view.
+  const toggled = useRef(false);
+  useEffect(() => {
+    if (toggled.current) form.fields.get(active ?? "")?.();
+    toggled.current = false;
+  });
+
   function press(key: string) {
     if (!active) return;
     const typed = key === "erase" ? String(get(form.values, active, "")).slice(0, -1) : typedSoFar + key;
@@ -60,6 +67,7 @@ export function useWeightKeys<Values extends FieldValues>(form: RecordForm<Value
         label={on ? t.usual : t.large}
         onPress={() => {
           moveTo(active);
+          toggled.current = true;
           largeKeys.set(!on);
         }}
       />
