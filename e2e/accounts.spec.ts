@@ -35,6 +35,8 @@ test("an empty server leads from its link to prices and a first hunter, in Japan
     await confirm(admin);
 
     await button(admin, /捕獲者を招待する/).click();
+    await expect(button(admin, "名簿を取り込む")).toBeVisible();
+    await button(admin, "捕獲者を追加").click();
     await field(admin, "氏名").fill("架空 太郎");
     await field(admin, "ログインID").fill("shocho");
     await save(admin, "保存して招待する");

@@ -57,7 +57,9 @@ function SuccessBody({ text }: { text: string }) {
   const slip = { maxWidth: "92%", padding: space.md, borderRadius: RADIUS, backgroundColor: ink } as const;
   return (
     <Row role="status" gap="sm" style={[slip, { pointerEvents: "none" }]}>
-      <CircleCheck aria-hidden size={21} color={paper} />
+      <View>
+        <CircleCheck aria-hidden size={21} color={paper} />
+      </View>
       <Text strong color={paper} style={{ flexShrink: 1 }}>
         {text}
       </Text>

@@ -26,6 +26,7 @@ import { MonthSelect } from "../../ui/select";
 import { AnimalHeading } from "../captures/animal-heading";
 import { CaptureRow } from "../captures/capture-row";
 import { useCapture } from "../captures/use-capture";
+import { useMissingDetail } from "../organization/missing-detail";
 import { paymentText, usePaymentMethods } from "../payments/text";
 import { PersonSelect, usePerson } from "../users/person-select";
 import { daysOf, taxRows } from "./document-row";
@@ -146,6 +147,7 @@ export default function NewDocumentScreen({ captureId, hunterId = "" }: Params<"
   const capture = useCapture(captureId).data;
   const hunter: { displayName: string } | undefined = usePerson(values.hunterId || undefined).data;
   const chosenHunter = useField({ form, name: "hunterId" });
+  const noNumber = useMissingDetail("invoiceRegNo");
   const methods = usePaymentMethods();
   const complete = captureId || (values.hunterId && isDay(values.periodFrom) && isDay(values.periodTo));
   const { data: preview, error } = useRead(documentsApi.preview, complete ? { body: requestOf(values) } : null, {
@@ -158,6 +160,7 @@ export default function NewDocumentScreen({ captureId, hunterId = "" }: Params<"
     form.setValue("periodTo", monthPeriod(month).to);
   }
 
+  const obstacle = (values.type === "invoice" && noNumber) || (error && <Notice tone="danger" text={error.message} />);
   const showPdf = {
     label: t.preview,
     disabled: !preview?.documents.length,
@@ -198,7 +201,7 @@ export default function NewDocumentScreen({ captureId, hunterId = "" }: Params<"
           <DateField form={form} name="paidOn" label={t.paidOn} />
         </>
       )}
-      {error && !form.problem ? <Notice tone="danger" text={error.message} /> : null}
+      {form.problem ? null : obstacle}
       {preview?.documents.length === 0 && preview.dueYen === 0 && <Notice text={t.nothing} />}
       {preview?.documents.map(({ qualified, deliveries, taxes, totalYen }) => (
         <Section

@@ -34,11 +34,13 @@ export const forOwners: Topic[] = [
     en: [
       "Set prices",
       "Under “Ranks and prices”, press “Change prices” and enter yen per kg before tax. You can paste from a spreadsheet.",
+      "To use your own ranks or cuts, press “Ranks and parts”.",
       "Prices apply to animals received from their date on. What is graded already keeps its price.",
     ],
     ja: [
       "単価を決める",
       "「ランクと単価」で「単価を変更」を押し、1 kg あたりの税抜単価を入力します。表計算ソフトから貼り付けもできます。",
+      "ランクや部位を施設に合わせて変えるときは「ランクと部位」を押します。",
       "単価は適用開始日以降の受入に使われます。格付け済みの金額は変わりません。",
     ],
   },
@@ -65,11 +67,13 @@ export const forOwners: Topic[] = [
       "Recall a product",
       "Open the lot or the animal, and press “Recall” to list the buyers and everything else that it touches.",
       "Press “Hold them all” to stop their shipments, and “Print the list” to call the buyers.",
+      "To release an animal that proves safe, open it and press “Record the result”.",
     ],
     ja: [
       "商品を回収する",
       "ロットか個体を開いて「回収の範囲を調べる」を押すと、出荷先と関係する個体・ロットが一覧になります。",
       "「すべて保留にする」で出荷を止め、「一覧を印刷」して出荷先に連絡します。",
+      "問題のなかった個体は、開いて「検査結果を記録」から保留を解除します。",
     ],
   },
   {

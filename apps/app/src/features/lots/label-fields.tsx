@@ -7,7 +7,7 @@ import type { LotsValues } from "./lot-values";
 import { lotText } from "./text";
 
 /** What a lot can be saved without, but not labelled. */
-export function LabelFields({ form, at }: { form: RecordForm<LotsValues>; at: number }) {
+export function LabelFields({ form, at, optional }: { form: RecordForm<LotsValues>; at: number; optional?: boolean }) {
   const t = useText(lotText);
   const language = useLanguage();
   return (
@@ -17,15 +17,15 @@ export function LabelFields({ form, at }: { form: RecordForm<LotsValues>; at: nu
         name={`lots.${at}.process`}
         label={t.process}
         choices={choicesOf(PROCESS_NAMES, language)}
-        optional
+        optional={optional}
       />
-      <DateField form={form} name={`lots.${at}.expiresOn`} label={t.expiresOn} optional />
+      <DateField form={form} name={`lots.${at}.expiresOn`} label={t.expiresOn} optional={optional} />
       <ChoiceField
         form={form}
         name={`lots.${at}.storage`}
         label={t.storage}
         choices={choicesOf(STORAGE_NAMES, language)}
-        optional
+        optional={optional}
       />
       <CheckField form={form} name={`lots.${at}.metalDetected`} label={t.metalDetected} />
     </>

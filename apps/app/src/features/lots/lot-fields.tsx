@@ -105,7 +105,7 @@ export function LotFields({ form, at }: { form: RecordForm<LotsValues>; at: numb
       <DateField form={form} name={`lots.${at}.producedOn`} label={t.producedOn} />
       <ChoiceField form={form} name={`lots.${at}.use`} label={t.use} choices={choicesOf(MEAT_USE_NAMES, language)} />
       <Disclosure title={t.forLabel} startsOpen={correcting}>
-        <LabelFields form={form} at={at} />
+        <LabelFields form={form} at={at} optional />
       </Disclosure>
       {picking && <AnimalPicker taken={taken} onPick={add} onClose={() => setPicking(false)} />}
     </Stack>

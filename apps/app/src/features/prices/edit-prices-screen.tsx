@@ -15,6 +15,7 @@ import { defineText, useLanguage, useText } from "../../i18n/language";
 import type { Params } from "../../navigation/screens";
 import { useNavigate } from "../../navigation/use-navigate";
 import { NOTHING } from "../../ui/ask";
+import { Button } from "../../ui/button";
 import { Chips, choicesOf } from "../../ui/chips";
 import { Labelled } from "../../ui/labelled";
 import { LoadedScreen } from "../../ui/screen";
@@ -50,7 +51,7 @@ function PricesForm({ list, from }: { list: PriceList; from?: string }) {
   const t = { ...useText(priceText), ...useText(text) };
   const language = useLanguage();
   const wide = useWide();
-  const { back } = useNavigate();
+  const { back, go } = useNavigate();
   const [species, setSpecies] = useState<Species>("deer");
   const [rankId, setRankId] = useState<string>();
   const today = japanDay(Date.now());
@@ -129,7 +130,7 @@ function PricesForm({ list, from }: { list: PriceList; from?: string }) {
   const { ranks, parts } = gridOf(list, species);
   const rank = ranks.find(({ id }) => id === rankId) ?? ranks[0];
   return (
-    <FormScreen form={form}>
+    <FormScreen form={form} actions={<Button kind="quiet" label={t.catalogue} onPress={() => go("Catalogue")} />}>
       <DateField form={form} name="effectiveFrom" label={t.effectiveFrom} hint={t.dateHint} />
       <Chips label={t.species} choices={choicesOf(SPECIES_NAMES, language)} value={species} onChange={setSpecies} />
       {!wide && (

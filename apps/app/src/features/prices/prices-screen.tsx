@@ -31,7 +31,6 @@ const text = defineText({
     notBought: "No prices for this species",
     change: "Change prices",
     history: "Price history",
-    catalogue: "Ranks and parts",
     taxRates: "Tax rates",
   },
   ja: {
@@ -40,7 +39,6 @@ const text = defineText({
     notBought: "この獣種の単価はありません",
     change: "単価を変更",
     history: "単価の履歴",
-    catalogue: "ランクと部位",
     taxRates: "消費税率",
   },
 });
@@ -101,7 +99,7 @@ function PriceTable({ list, past }: { list: PriceList; past: boolean }) {
 }
 
 export default function PricesScreen({ versionId }: Params<"Prices">) {
-  const t = useText(text);
+  const t = { ...useText(priceText), ...useText(text) };
   const mayChange = useMay(pricesApi.createVersion) && !versionId;
   const maySeeHistory = useMay(pricesApi.versions) && !versionId;
   return (

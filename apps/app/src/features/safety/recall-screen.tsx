@@ -95,7 +95,7 @@ function RecallList({ id, recall: { origins, lots, sameDay } }: { id: string; re
           <ListRow
             key={key}
             title={buyerName}
-            subtitle={`${formatDay(shippedOn, language)} · ${lot.productName} · ${lot.number}`}
+            subtitle={`${lot.productName}\n${lot.number} · ${formatDay(shippedOn, language)}`}
             trailing={formatKg(grams)}
           >
             {buyerContact ? <Text selectable>{buyerContact}</Text> : null}
