@@ -1,3 +1,4 @@
+import { useNavigationState, useRoute } from "@react-navigation/native";
 import { type ComponentType, useMemo } from "react";
 import { useSession } from "../api/session";
 import SignInScreen from "../features/auth/sign-in-screen";
@@ -45,7 +46,10 @@ export function ScreenHost({ name, declaration, params }: ScreenHostProps) {
   const title = ((user && shown.menu?.label?.(user.role)) ?? shown.title)[useLanguage()];
   // A menu's screen that was opened for one record, such as a hunter's documents, is a step down from that record.
   const narrowed = Object.entries(params ?? {}).some(([param, value]) => param.endsWith("Id") && value);
-  const top = shown === screens.SignIn || (entry && !narrowed);
+  // So is one that another screen led to: the menu leaves only the home screen behind it.
+  const { key } = useRoute();
+  const ledTo = useNavigationState(({ routes }) => routes.findIndex((route) => route.key === key) > 1);
+  const top = shown === screens.SignIn || (entry && !narrowed && !ledTo);
   const frame = useMemo(() => ({ title, goBack: top ? undefined : back }), [title, top, back]);
 
   return (
