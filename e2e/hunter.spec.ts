@@ -75,6 +75,7 @@ test("three drafts with photos, kept with no signal, become exactly three captur
     await expect(seen(page, "You are offline")).toBeVisible();
     await expect(button(page, "Save")).toBeDisabled();
     await button(page, "Keep as a draft").click();
+    await expect(seen(page, `Deer · ${place}`)).toBeVisible();
   }
 
   await page.reload();

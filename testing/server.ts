@@ -9,15 +9,17 @@ import { createOrganization } from "../apps/server/src/features/organization/cre
 import { buildServer } from "../apps/server/src/http/server";
 import { openServices } from "../apps/server/src/services";
 import { readSettings } from "../apps/server/src/settings";
+import { createDatabase } from "./postgres";
 import { createProcessor } from "./processor";
 import { freePort } from "./wait";
 
-/** The real server in this process, on the database that the test project provides or else an embedded one. */
+/** The real server in this process, on the Postgres that the test project provides or else an embedded database. */
 async function startServer(variables = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), "game-meat-"));
   const settings = readSettings({
     DATA_DIR: dataDir,
-    DATABASE_URL: inject("databaseUrl"),
+    // One each, because a chore that one test runs reaches every processor in its database.
+    DATABASE_URL: onRealPostgres ? await createDatabase(inject("superuserUrl")) : undefined,
     PORT: `${await freePort()}`,
     // Nothing listens here, so no test can reach the real provider.
     TILE_URL: `http://127.0.0.1:${await freePort()}/{z}/{x}/{y}.png`,
@@ -65,4 +67,4 @@ export const test = base.extend({
 });
 
 /** For what needs several connections at once, such as a race. */
-export const onRealPostgres = inject("databaseUrl") !== undefined;
+export const onRealPostgres = inject("superuserUrl") !== undefined;
