@@ -26,6 +26,19 @@ test("a positive result leads to the buyers, and stops the lot", async ({ p, ope
   await expect(p.ship(lot, 1000)).rejects.toMatchObject({ status: 409 });
 });
 
+test("condemning a held animal without a positive result needs its own reason", async ({ p, open }) => {
+  const staff = await open(p.staff, `/captures/${(await p.received()).id}`);
+  await button(staff, "Hold for a test").click();
+  await save(staff);
+  await button(staff, "Record the result").click();
+  await choose(staff, "Condemned");
+  await button(staff, "Save").click();
+  await expect(field(staff, "Reason")).toHaveAttribute("aria-invalid", "true");
+  await field(staff, "Reason").fill("Abscess");
+  await save(staff);
+  await expect(seen(staff, /Condemnation: .*Abscess/)).toBeVisible();
+});
+
 test("the QR code on a printed label opens a page that names nobody", async ({ p, open }) => {
   const label = { process: "cut", expiresOn: "2099-01-01", storage: "frozen", metalDetected: true };
   await p.admin.call(organizationApi.update, { body: { revision: 1, address: "見本県架空町1-2-3" } });

@@ -1,6 +1,7 @@
 import type { Capture, Restriction } from "@game-meat/contract/capture-record";
+import { REQUIRED } from "@game-meat/contract/core/shapes";
 import { safetyApi } from "@game-meat/contract/safety";
-import { RESULT_NAMES, type Result } from "@game-meat/domain/safety";
+import { RESTRICTION_NAMES, RESULT_NAMES, type Result } from "@game-meat/domain/safety";
 import { ChoiceField, TextField } from "../../forms/fields";
 import { FormDialog } from "../../forms/form-dialog";
 import { useRecordForm } from "../../forms/use-record-form";
@@ -30,6 +31,11 @@ export function CloseForm({
     ...noDeduction(capture),
   };
   const condemns = ({ result, outcome }: typeof initial) => result === "positive" || outcome === "condemn";
+  // A positive result is its own reason.
+  const needsReason = (values: typeof initial) => condemns(values) && values.result !== "positive";
+  const deducted = capture.purchase?.adjustments.some(({ label }) =>
+    Object.values(RESTRICTION_NAMES.condemnation).includes(label),
+  );
 
   const form = useRecordForm({
     route: safetyApi.close,
@@ -39,7 +45,7 @@ export function CloseForm({
       params: { id },
       body: {
         result: values.result || undefined,
-        note: values.note,
+        note: take("note", needsReason(values) && !values.note.trim() ? { problem: REQUIRED } : { value: values.note }),
         condemn: condemns(values),
         deductYen: condemns(values) ? takeDeduction(values, take) : undefined,
       },
@@ -49,13 +55,11 @@ export function CloseForm({
       summary: (values) => [
         { label: t.result, value: values.result && RESULT_NAMES[values.result][language] },
         { label: t.outcome, value: kind === "hold" ? (condemns(values) ? t.condemn : t.release) : "" },
-        { label: t.note, value: values.note },
+        { label: needsReason(values) ? t.reason : t.note, value: values.note },
         ...(condemns(values) ? deductionRows(capture, values, language) : []),
       ],
       review: () => ({
-        warnings: [
-          kind === "condemnation" && capture.purchase?.adjustments.some(({ yen }) => yen < 0) && t.deductionStays,
-        ],
+        warnings: [kind === "condemnation" && deducted && t.deductionStays],
       }),
     },
     onSaved({ condition, status }) {
@@ -78,7 +82,11 @@ export function CloseForm({
         />
       )}
       {condemns(form.values) && capture.purchase && <DeductionFields form={form} />}
-      <TextField form={form} name="note" label={t.note} optional />
+      <TextField
+        form={form}
+        name="note"
+        {...(needsReason(form.values) ? { label: t.reason, hint: t.reasonShown } : { label: t.note, optional: true })}
+      />
     </FormDialog>
   );
 }

@@ -2,7 +2,7 @@ import type { Capture } from "@game-meat/contract/capture-record";
 import { captureRefusals } from "@game-meat/contract/captures";
 import type { Organization } from "@game-meat/contract/organization";
 import { type Recall, safetyRefusals } from "@game-meat/contract/safety";
-import { RESTRICTION_NAMES, type RestrictionKind, type Test } from "@game-meat/domain/safety";
+import { RESTRICTION_NAMES, RESULT_NAMES, type RestrictionKind, TEST_NAMES, type Test } from "@game-meat/domain/safety";
 import { formatKg, type Grams, type Yen } from "@game-meat/domain/units";
 import { load } from "../../db/json";
 import { columns, type Transaction } from "../../db/sql";
@@ -26,6 +26,13 @@ export const restrict = (
   { id, hunter }: { id: string; hunter: { id: string } },
   restriction: NewRestriction,
 ) => tx`insert into restrictions ${columns({ ...restriction, captureId: id, hunterId: hunter.id })}`;
+
+/** The result as a reason. A hold's own reason only says that the result was awaited. */
+export async function positiveResult(tx: Transaction, test: Test | null) {
+  const { language } = await load<Organization>(tx, organizationJson());
+  const names = test && test !== "other" ? [TEST_NAMES[test], RESULT_NAMES.positive] : [RESULT_NAMES.positive];
+  return names.map((name) => name[language]).join(" · ");
+}
 
 export async function turnAway(tx: Transaction, capture: Capture, reason: string) {
   await restrict(tx, capture, { kind: "refusal", reason });
@@ -65,11 +72,13 @@ export async function condemn(
 export async function holdAll(tx: Transaction, { origins, sameDay }: Recall, reason: string) {
   const ids = [...origins, ...sameDay].map(({ id }) => id);
   await lockCaptures(tx, ids);
-  const recalled = await tx<{ captureId: string }[]>`
-    select capture_id from restrictions where capture_id = any(${ids}) and recall and closed_at is null`;
-  const hold = { kind: "hold", reason, test: "other" } as const;
-  for (const animal of origins)
-    if (animal.condition !== "condemned" && !recalled.some(({ captureId }) => captureId === animal.id))
-      await restrict(tx, animal, { ...hold, recall: true });
-  for (const animal of sameDay) if (!animal.condition) await restrict(tx, animal, hold);
+  const holds = await tx<{ captureId: string; reason: string; recall: boolean }[]>`
+    select capture_id, reason, recall from restrictions where capture_id = any(${ids}) and kind = 'hold' and closed_at is null`;
+  for (const animal of [...origins, ...sameDay]) {
+    const recall = origins.includes(animal);
+    // A hold for something else does not count, since its result would release the animal.
+    const held = holds.some((hold) => hold.captureId === animal.id && (recall ? hold.recall : hold.reason === reason));
+    if (!held && animal.condition !== "condemned")
+      await restrict(tx, animal, { kind: "hold", reason, test: "other", recall });
+  }
 }

@@ -10,7 +10,7 @@ import { loadOrganization } from "../organization/queries";
 import { hygienePage } from "./hygiene-page";
 import { recallJson } from "./recall";
 import { recallList } from "./recall-list";
-import { condemn, holdAll, restrict, turnAway } from "./restrictions";
+import { condemn, holdAll, positiveResult, restrict, turnAway } from "./restrictions";
 import { animalTag } from "./tag";
 
 export const safetyRoutes = implement(safetyApi, {
@@ -38,14 +38,14 @@ export const safetyRoutes = implement(safetyApi, {
         await tx<{ captureId: string }[]>`select capture_id from restrictions where id = ${id}`,
       );
       const capture = await lockCapture(tx, captureId);
-      const { kind, reason, closedAt } = found(capture.restrictions.filter((restriction) => restriction.id === id));
-      if (closedAt) throw safetyRefusals.already_closed();
+      const closing = found(capture.restrictions.filter((restriction) => restriction.id === id));
+      if (closing.closedAt) throw safetyRefusals.already_closed();
 
       // A positive result never releases an animal. One that was not received yet is turned away instead.
-      if (kind === "hold" && (body.condemn || result === "positive"))
-        await (capture.reception
-          ? condemn(tx, capture, { reason: note || reason, deductYen })
-          : turnAway(tx, capture, note || reason));
+      if (closing.kind === "hold" && (body.condemn || result === "positive")) {
+        const reason = note || (result === "positive" ? await positiveResult(tx, closing.test) : closing.reason);
+        await (capture.reception ? condemn(tx, capture, { reason, deductYen }) : turnAway(tx, capture, reason));
+      }
       await tx`update restrictions set ${columns({ result, closingNote: note, closedAt: sql`now()`, closedBy: actor.userId })} where id = ${id}`;
       return loadCapture(tx, captureId);
     }),

@@ -47,6 +47,7 @@ test("a positive result condemns, and the animal leaves the queues with no inven
   expect(await p.staff.call(queuesApi.get)).toMatchObject({ awaitingGrading: { count: 0 }, onHold: { count: 1 } });
   const condemned = await closeLast(p.staff, held, { result: "positive", condemn: false });
   expect(condemned).toMatchObject({ status: "received", condition: "condemned", purchase: null });
+  expect(condemned.restrictions.at(-1).reason).toBe("Caesium · Positive");
   expect(await p.staff.call(queuesApi.get)).toMatchObject({ awaitingGrading: { count: 0 }, onHold: { count: 0 } });
   await expect(p.butcher(await p.grade(condemned))).rejects.toMatchObject({ code: "animal_condemned" });
   await expect(closeLast(p.staff, condemned)).rejects.toMatchObject({ code: "not_permitted" });
@@ -97,9 +98,12 @@ test("a recall reaches every lot, buyer and same-day animal, and holds them all"
     /見本食堂\s+000-1234-5678.*1\.5 kg.*2\.5 kg/s,
   );
 
+  const tested = await act(p, safetyApi.hold, sameDay, { reason: "検査結果待ち" });
   await act(p, safetyApi.holdRecalled, sick);
   await act(p, safetyApi.holdRecalled, sick);
-  expect((await p.staff.call(capturesApi.get, { params: sick })).restrictions).toHaveLength(1);
+  for (const params of [sick, mate])
+    expect((await p.staff.call(capturesApi.get, { params })).restrictions).toHaveLength(1);
+  await closeLast(p.staff, tested, { result: "negative" });
   await expect(p.ship(apart, 1)).rejects.toMatchObject({ code: "lot_stopped" });
   const recalled = async (params) => (await p.anyone(lotsApi.forShoppers, { params })).recalled;
   expect([await recalled(mixed), await recalled(apart)]).toEqual([true, false]);
