@@ -86,7 +86,10 @@ function tidyPhone(typed: string) {
 }
 
 /** What offices write under a list. */
-const FOOTER = /^※|^\P{L}+$|^(以上|[小合総]?計|total)?[\s:]*(\d+\s*[名人]?)?$/iu;
+const isFooter = (name: string) =>
+  /^([※*]|(注\d*|備考|note)[):])|^\P{L}+$|\d日現在$|^(以上|[小合総]?計|total)?:?(\d+[名人]?)?$/iu.test(
+    name.normalize("NFKC").replace(/[\s(]|\)$/g, ""),
+  );
 const FAILED_FORMULA = /^#(N\/A|[A-Z/0]+[!?])$/;
 
 const rowShape = partial(userFields);
@@ -124,7 +127,7 @@ export async function readHunters(bytes: Uint8Array, language: Language) {
     const checked = validate(rowShape, typed);
     for (const [field, problem] of Object.entries(checked.problems ?? {})) report(row, field, problem);
     if (!typed.displayName) report(row, "displayName", REQUIRED);
-    else if (FOOTER.test(typed.displayName.normalize("NFKC"))) report(row, "displayName", PROBLEMS.note);
+    else if (isFooter(typed.displayName)) report(row, "displayName", PROBLEMS.note);
     for (const field of FIELDS) if (FAILED_FORMULA.test(cell(field) ?? "")) report(row, field, PROBLEMS.formula);
     if (typed.phone && !/^[+(]?\d[\d ()-]{8,}$/.test(typed.phone)) report(row, "phone", PROBLEMS.phone);
     if (cells.slice(fields.length).some(Boolean)) report(row, "", PROBLEMS.spill);

@@ -117,6 +117,10 @@ test("a footer or a failed formula is no hunter, and a broken line is one name",
   const preview = await send(p, '氏名,住所\n"見本\n計",\n見本 二,#N/A\n合計 ２名,\n以上,\n※ 退会者を除く,\n----,');
   expect(preview.rows[0].displayName).toBe("見本 計");
   expect(places(preview)).toEqual(["3 住所", "4 氏名", "5 氏名", "6 氏名", "7 氏名"]);
+
+  const footers = ["合　計", "合計（12名）", "注：退会者を除く", "（注1）同上", "＊は新規", "令和8年4月1日現在"];
+  const list = await send(p, ["氏名", "注連 見本", "見本 計（北支部）", ...footers].join("\n"));
+  expect(places(list)).toEqual(footers.map((_, at) => `${at + 4} 氏名`));
 });
 
 test("a preview stores nothing of the list", async ({ p, server }) => {
