@@ -1,8 +1,22 @@
 import { SPECIES } from "@game-meat/domain/animals";
+import { DOCUMENT_NAMES } from "@game-meat/domain/documents/content";
 import { NOTICE_KINDS } from "@game-meat/domain/notices";
 import { EVERYONE } from "@game-meat/domain/roles";
 import { route } from "./core/route";
-import { count, type Infer, id, instant, listOf, nullable, object, oneOf, pageOf, pageQuery, yen } from "./core/shapes";
+import {
+  count,
+  type Infer,
+  id,
+  instant,
+  keyOf,
+  listOf,
+  nullable,
+  object,
+  oneOf,
+  pageOf,
+  pageQuery,
+  yen,
+} from "./core/shapes";
 
 const notification = object({
   id,
@@ -14,6 +28,7 @@ const notification = object({
     "previousTotalYen?": yen,
     "reason?": "string",
     "documentId?": id,
+    "documentType?": keyOf(DOCUMENT_NAMES),
     "documentNumber?": "string",
   },
   read: "boolean",

@@ -1,3 +1,4 @@
+import type { DocumentType } from "./documents/content";
 import type { Yen } from "./units";
 
 export const NOTICE_KINDS = [
@@ -16,7 +17,14 @@ export interface Notice {
   kind: NoticeKind;
   captureId?: string;
   /** What was true when the notice was sent; the record may have moved on since. */
-  facts?: { totalYen?: Yen; previousTotalYen?: Yen; reason?: string; documentId?: string; documentNumber?: string };
+  facts?: {
+    totalYen?: Yen;
+    previousTotalYen?: Yen;
+    reason?: string;
+    documentId?: string;
+    documentType?: DocumentType;
+    documentNumber?: string;
+  };
 }
 
 /** How a hunter is told of something. */

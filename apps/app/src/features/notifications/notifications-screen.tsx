@@ -1,8 +1,6 @@
 import { type Notification, notificationsApi } from "@game-meat/contract/notifications";
 import { speciesName } from "@game-meat/domain/animals";
 import { formatDay, formatInstant, japanDay } from "@game-meat/domain/calendar";
-import { DOCUMENT_NAMES, NUMBER_PREFIXES } from "@game-meat/domain/documents/content";
-import { keysOf } from "@game-meat/domain/wording";
 import Bell from "lucide-react-native/icons/bell";
 import BellDot from "lucide-react-native/icons/bell-dot";
 import { call } from "../../api/client";
@@ -27,12 +25,6 @@ const text = defineText({
     unread: "New",
     readAll: "Mark all read",
     animal: (species: string, day: string) => `${species} captured ${day}`,
-    issued: {
-      slip: "A purchase slip was issued",
-      delivery: "A delivery note was issued",
-      receipt: "A receipt was issued",
-      invoice: "An invoice is ready to check",
-    },
   },
   ja: {
     none: "お知らせはまだありません",
@@ -40,17 +32,8 @@ const text = defineText({
     unread: "未読",
     readAll: "すべて既読にする",
     animal: (species, day) => `${day}に捕獲した${species}`,
-    issued: {
-      slip: "買取伝票が届きました",
-      delivery: "納品書が届きました",
-      receipt: "領収書が届きました",
-      invoice: "仕入明細書が届きました",
-    },
   },
 });
-
-const typeOfNumber = (number = "") =>
-  keysOf(DOCUMENT_NAMES).find((type) => number.startsWith(`${NUMBER_PREFIXES[type]}-`));
 
 function open({ id, read, captureId, facts }: Notification) {
   // With no signal it simply stays unread.
@@ -78,10 +61,9 @@ export default function NotificationsScreen() {
         empty={<Empty icon={Bell} title={t.none} hint={t.hint} />}
         renderItem={(notification) => {
           const { kind, facts, capture, read, createdAt } = notification;
-          const documentType = typeOfNumber(facts.documentNumber);
           return (
             <ListRow
-              title={documentType ? t.issued[documentType] : notices[kind](facts)}
+              title={notices[kind](facts)}
               subtitle={
                 capture
                   ? t.animal(speciesName(capture, language), formatDay(japanDay(capture.capturedAt), language))

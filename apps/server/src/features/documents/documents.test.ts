@@ -52,7 +52,7 @@ test("an invoice needs the processor's number, and shows both parties'", async (
     expect(text).toMatch(fact);
   expect((await p.hunter.call(notificationsApi.list)).items[0]).toMatchObject({
     kind: "documentIssued",
-    facts: { documentId: invoice.id },
+    facts: { documentId: invoice.id, documentType: "invoice" },
   });
 });
 

@@ -47,7 +47,8 @@ async function storeDocument(
   await tx`insert into document_items ${tx(items)}`;
   if (receiptLines.length > 0)
     await tx`insert into receipt_lines ${tx(receiptLines.map((line) => ({ hunterId, documentId, ...line })))}`;
-  await rowSender(tx).send({ userId: hunterId, kind: "documentIssued", facts: { documentId, documentNumber: number } });
+  const facts = { documentId, documentType: type, documentNumber: number };
+  await rowSender(tx).send({ userId: hunterId, kind: "documentIssued", facts });
   return { id: documentId, number };
 }
 
