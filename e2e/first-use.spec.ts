@@ -38,7 +38,10 @@ test("labels say that the address is missing before anything is printed", async 
 test("an animal received before the first prices leads to prices from its day", async ({ p, open }) => {
   const early = await p.registered({ capturedAt: "2025-12-20T06:00:00+09:00" });
   const { id } = await p.receive(early, { receivedAt: "2025-12-20T08:00:00+09:00" });
-  const admin = await open(p.admin, `/captures/${id}/grading`, DESKTOP);
+  const admin = await open(p.admin, "/prices/edit", DESKTOP);
+  await field(admin, "Prime Loin").fill("9999");
+  await button(admin, "Back").click();
+  await admin.goto(`/captures/${id}/grading`);
   await button(admin, "Enter prices").click();
   await expect(admin.locator("input[type=date]")).toHaveValue("2025-12-20");
   await save(admin);

@@ -1,8 +1,9 @@
 import Delete from "lucide-react-native/icons/delete";
 import Grid from "lucide-react-native/icons/grid-3x3";
-import Keyboard from "lucide-react-native/icons/keyboard";
-import { useEffect, useRef, useState } from "react";
+import KeyboardIcon from "lucide-react-native/icons/keyboard";
+import { useDeferredValue, useEffect, useRef, useState } from "react";
 import { type FieldValues, get, type Path } from "react-hook-form";
+import { Keyboard } from "react-native";
 import { defineText, useText } from "../i18n/language";
 import { preference } from "../preferences";
 import { Button } from "../ui/button";
@@ -37,10 +38,13 @@ export function useWeightKeys<Values extends FieldValues>(form: RecordForm<Value
   const [typedSoFar, setTypedSoFar] = useState("");
 
   // The keys can come up over the very field that they type into. Focusing it brings it back into view.
+  // That waits for a field that is drawn late, which would otherwise still call up the system's keyboard.
   const toggled = useRef(false);
+  const fieldsDrawn = useDeferredValue(on) === on;
   useEffect(() => {
-    if (toggled.current) form.fields.get(active ?? "")?.();
+    if (!toggled.current || !fieldsDrawn) return;
     toggled.current = false;
+    form.fields.get(active ?? "")?.();
   });
 
   function press(key: string) {
@@ -62,10 +66,12 @@ export function useWeightKeys<Values extends FieldValues>(form: RecordForm<Value
     toggle: (
       <Button
         kind="quiet"
-        icon={on ? Keyboard : Grid}
+        icon={on ? KeyboardIcon : Grid}
         iconOnly
         label={on ? t.usual : t.large}
         onPress={() => {
+          // A phone changes its keyboard only when a field takes the focus anew.
+          Keyboard.dismiss();
           moveTo(active);
           toggled.current = true;
           largeKeys.set(!on);

@@ -48,7 +48,9 @@ export function ScreenHost({ name, declaration, params }: ScreenHostProps) {
   const narrowed = Object.entries(params ?? {}).some(([param, value]) => param.endsWith("Id") && value);
   // So is one that another screen led to: the menu leaves only the home screen behind it.
   const { key } = useRoute();
-  const ledTo = useNavigationState(({ routes }) => routes.findIndex((route) => route.key === key) > 1);
+  const ledTo = useNavigationState(({ routes }) =>
+    routes.some((behind, at) => behind.name !== "Home" && routes[at + 1]?.key === key),
+  );
   const top = shown === screens.SignIn || (entry && !narrowed && !ledTo);
   const frame = useMemo(() => ({ title, goBack: top ? undefined : back }), [title, top, back]);
 

@@ -14,14 +14,14 @@ const text = defineText({
     title: "First steps",
     prices: ["Enter your prices", "Animals cannot be graded without them."],
     hunter: ["Invite your hunters", "Add them one by one, or import your list."],
-    details: ["Add your address and registration number", "They go on documents and labels."],
+    details: ["Add your address", "Labels need it. Invoices need your registration number too."],
     guide: "Read the guide",
   },
   ja: {
     title: "はじめの設定",
     prices: ["単価を入力する", "単価がないと格付けできません。"],
     hunter: ["捕獲者を招待する", "1人ずつ追加するか、名簿を取り込みます。"],
-    details: ["所在地と登録番号を入力する", "書類やラベルに印字されます。"],
+    details: ["所在地を入力する", "ラベルに印字されます。仕入明細書には登録番号も必要です。"],
     guide: "使い方を見る",
   },
 });

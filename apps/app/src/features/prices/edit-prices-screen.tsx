@@ -72,7 +72,8 @@ function PricesForm({ list, from }: { list: PriceList; from?: string }) {
 
   const form = useRecordForm({
     route: pricesApi.createVersion,
-    draft: "prices",
+    // Its own for a day in the past, so that neither draft lends the other its date.
+    draft: `prices ${from ?? ""}`,
     initial: {
       revision: list.version?.id ?? "",
       effectiveFrom: from && isDay(from) ? from : today,
