@@ -64,14 +64,19 @@ export class ActorDatabase {
   /** Statements that need no decisions between them, then the reply, all in one round trip. */
   write<T>(statements: Fragment[], json: Fragment): Promise<JsonText<T>> {
     return this.pool
-      .batch(this.writing(statements, json))
+      .batch(this.queries(statements, this.answer(json)))
       .then(replyOf<T>)
       .catch((error) => this.replay<T>(error));
   }
 
-  /** Like `write`, for a new row that many people add at once. See `inSharedCommit` for what qualifies. */
+  /**
+   * Like `write`, for a new row that many people add at once. The reply reads that row from `added`.
+   * See `inSharedCommit` for what qualifies.
+   */
   add<T>(insert: Fragment, json: Fragment): Promise<JsonText<T>> {
-    return inSharedCommit(this.pool, () => this.writing([insert], json))
+    return inSharedCommit(this.pool, () =>
+      this.queries([], this.pool`with added as (${insert} returning *) ${this.answer(json)}`),
+    )
       .then(replyOf<T>)
       .catch((error) => this.replay<T>(error));
   }
@@ -120,8 +125,8 @@ export class ActorDatabase {
     return [this.enter(this.pool), ...statements.map((statement) => this.pool`${statement}`), reply];
   }
 
-  private writing(statements: Fragment[], json: Fragment) {
-    return this.queries(statements, this.attempt ? this.remember(this.pool, json) : this.select(json));
+  private answer(json: Fragment) {
+    return this.attempt ? this.remember(this.pool, json) : this.select(json);
   }
 
   private remember(sql: Pool | Transaction, json: Fragment) {

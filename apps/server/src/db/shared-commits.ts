@@ -14,7 +14,7 @@ interface Write {
   settle(results: Results | Promise<Results>): void;
 }
 
-const COMMITS_AT_ONCE = 2;
+const COMMITS_AT_ONCE = 3;
 const WRITES_A_COMMIT = 32;
 /** A commit that takes longer is stuck on something, and the next goes ahead beside it. */
 const PATIENCE_MS = 50;

@@ -82,10 +82,9 @@ export const capturesInFull = sql`
   from captures c ${hunterDetail} ${reception(receptionDetail)} ${purchase(purchaseDetail)} ${butchering(butcheringDetail)}`;
 
 /** A capture that was made a moment ago has no stages to look for. */
-export const newCaptureJson = (code: string) =>
-  jsonRow(sql`
-    select ${ownDetail}, null as reception, null as purchase, null as butchering, '[]'::json as restrictions
-    from captures c ${hunterDetail} where c.code = ${code}`);
+export const addedCaptureJson = jsonRow(sql`
+  select ${ownDetail}, null as reception, null as purchase, null as butchering, '[]'::json as restrictions
+  from added c ${hunterDetail}`);
 
 export const captureJsonWhere = (condition: Fragment) => jsonRow(sql`${capturesInFull} where ${condition}`);
 

@@ -6,7 +6,7 @@ import { randomCode } from "../../keys";
 import { approveDeletion } from "./deletion";
 import { habitsJson } from "./habits";
 import { capturePageJson } from "./list";
-import { captureJson, loadCapture, lockCapture, newCaptureJson } from "./queries";
+import { addedCaptureJson, captureJson, loadCapture, lockCapture } from "./queries";
 
 export const captureRoutes = implement(capturesApi, {
   list: ({ query, db }) => db.read(capturePageJson(query)),
@@ -19,7 +19,7 @@ export const captureRoutes = implement(capturesApi, {
     const hunterId = body.hunterId ?? (actor.role === "hunter" ? actor.userId : undefined);
     if (!hunterId) throw captureRefusals.unknown_hunter();
     const code = body.code ?? randomCode();
-    return db.add(sql`insert into captures ${columns({ ...body, hunterId, code })}`, newCaptureJson(code));
+    return db.add(sql`insert into captures ${columns({ ...body, hunterId, code })}`, addedCaptureJson);
   },
 
   update: ({ params: { id }, body, db }) =>
