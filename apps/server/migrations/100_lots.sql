@@ -22,8 +22,8 @@ create table lots (
   unique (org_id, number),
   foreign key (org_id, made_by) references users (org_id, id)
 );
-create index on lots (org_id, produced_on, id);
-create index on lots (org_id, coalesce(expires_on, '2999-12-31'), id) where shipped_grams < grams;
+create index on lots (org_id, produced_on, number);
+create index on lots (org_id, coalesce(expires_on, '2999-12-31'), number) where shipped_grams < grams;
 call count_revisions('lots');
 call log_changes('lots');
 call open_to_staff('lots');

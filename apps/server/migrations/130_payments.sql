@@ -13,8 +13,8 @@ create table payments (
   constraint payments_hunter foreign key (org_id, hunter_id) references users (org_id, hunter_id),
   foreign key (org_id, recorded_by) references users (org_id, id)
 );
-create index on payments (hunter_id, paid_on, id) include (org_id, yen);
-create index on payments (org_id, paid_on, id);
+create index on payments (hunter_id, paid_on) include (org_id, yen);
+create index on payments (org_id, paid_on);
 call count_revisions('payments');
 call log_changes('payments');
 call open_to_staff('payments');

@@ -20,7 +20,7 @@ interface PagedQuery {
   /** Joined to the page's own rows, once those have been chosen. */
   joins?: Fragment;
   where?: Fragment;
-  /** A sort key that is never null, and the id that breaks its ties. Back them with an index. */
+  /** A sort key that is never null, and a unique value without spaces that breaks its ties. Back them with an index. */
   orderBy: [key: Fragment, id: Fragment];
   ascending?: boolean;
 }

@@ -54,6 +54,6 @@ export const lotPageJson = ({ search, inStock, ...page }: QueryOf<typeof lotsApi
     from: sql`lots`,
     as: "l",
     where: allOf(search && lotMatches(search), inStock && sql`l.shipped_grams < l.grams`),
-    orderBy: [inStock ? sql`coalesce(l.expires_on, '2999-12-31')` : sql`l.produced_on`, sql`l.id`],
+    orderBy: [inStock ? sql`coalesce(l.expires_on, '2999-12-31')` : sql`l.produced_on`, sql`l.number`],
     ascending: inStock,
   });

@@ -24,7 +24,8 @@ export const paymentRoutes = implement(paymentsApi, {
         from: sql`payments`,
         as: "p",
         where: allOf(query.hunterId && sql`p.hunter_id = ${query.hunterId}`),
-        orderBy: [sql`p.paid_on`, sql`p.id`],
+        // Within a day, as they were recorded. One transfer file's payments share their instant.
+        orderBy: [sql`p.paid_on`, sql`(extract(epoch from p.created_at) || p.id::text)`],
       }),
     ),
 
