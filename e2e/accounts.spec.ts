@@ -113,3 +113,43 @@ test("a shared tablet changes user by name and password", async ({ p, open }) =>
   await expect(field(tablet, "Password")).toBeEmpty();
   await expect(field(tablet, "Password")).toBeFocused();
 });
+
+test("signing in needs no refresh after it", async ({ p, open }) => {
+  await p.registered();
+  const page = await open(null);
+  const asked = [];
+  page.on("request", (request) => asked.push(new URL(request.url()).pathname));
+  await signIn(page, p.hunter);
+  await expect(seen(page, "架空の沢")).toBeVisible();
+  expect(asked.filter((path) => path.startsWith("/api/auth/"))).toEqual(["/api/auth/sign-in"]);
+});
+
+/** A slow network: holds a request until the next sign-in has overtaken it, if the app lets one. */
+const holdPastSignIn = (page, url) =>
+  page.route(
+    url,
+    async (route) => {
+      const headers = await route.request().allHeaders();
+      await page.waitForResponse("**/api/auth/sign-in", { timeout: 2000 }).catch(() => {});
+      await route.fulfill({ response: await route.fetch({ headers }) });
+    },
+    { times: 1 },
+  );
+
+for (const late of ["sign-out", "refresh"])
+  for (const scheme of ["HTTPS", "plain HTTP"])
+    test(`one person's late ${late} leaves the next signed in, on ${scheme}`, async ({ p, open }) => {
+      const tablet = await open(p.staff);
+      if (scheme === "plain HTTP") await tablet.addInitScript(() => delete Navigator.prototype.locks);
+      await holdPastSignIn(tablet, `**/api/auth/${late}`);
+      const arrived = tablet.waitForResponse(`**/api/auth/${late}`);
+      await tablet.reload();
+      await button(tablet, "Switch user").click();
+      await signIn(tablet, p.admin);
+      await arrived;
+      await expect(button(tablet, "Switch user")).toBeVisible();
+
+      const [renewed] = await Promise.all([tablet.waitForResponse("**/api/auth/refresh"), tablet.goto("/account")]);
+      expect(await renewed.json()).toMatchObject({ user: { loginId: p.admin.loginId } });
+      await expect(seen(tablet, p.admin.loginId)).toBeVisible();
+    });

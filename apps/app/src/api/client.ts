@@ -1,8 +1,9 @@
+import { session as sessionReply } from "@game-meat/contract/auth";
 import type { InputOf, Route } from "@game-meat/contract/core/route";
 import { type Answer, ApiError, send } from "./http";
 import { serverAnswers } from "./online";
 import { refetchSoon } from "./refetch";
-import { session, tokenInsteadOf } from "./session";
+import { inTurn, session, tokenInsteadOf } from "./session";
 
 async function sendSignedIn<R extends Route>(route: R, input: InputOf<R>, idempotencyKey?: string) {
   const sendWith = (token: string) =>
@@ -20,6 +21,7 @@ async function sendSignedIn<R extends Route>(route: R, input: InputOf<R>, idempo
 
 /** Calls a route of the contract as the signed-in person. Repeating a write with its key can never save twice. */
 export async function call<R extends Route>(route: R, input: InputOf<R>, idempotencyKey?: string): Promise<Answer<R>> {
+  if (route.reply === sessionReply) return inTurn(() => send(route, input));
   if (route.roles === "public") return send(route, input);
   const writes = route.method !== "GET" && !route.asksOnly;
   const askerId = session.get().user?.id;

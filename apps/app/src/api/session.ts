@@ -19,6 +19,7 @@ const SIGN_OUT_OWED_KEY = "sign-out owed";
 export const session = createStore<SessionState>({});
 let accessToken: string | undefined;
 let renewal: Promise<string> | undefined;
+let lastTurn: Promise<unknown> = Promise.resolve();
 
 export const useSession = session.use;
 
@@ -28,12 +29,20 @@ export const useUser = () => session.use().user as SignedInUser;
 /** Whether to offer a control: the route's roles decide here as they do on the server. */
 export const useMay = (route: Pick<Route, "roles">) => allows(route, session.use().user?.role);
 
-async function become(user: SignedInUser) {
+/** Requests that start, renew or end a session go one by one, or one person's late reply would sign out the next. */
+export function inTurn<T>(request: () => Promise<T>) {
+  const turn = lastTurn.then(() => refreshToken.exclusively(request));
+  lastTurn = turn.catch(() => {});
+  return turn;
+}
+
+async function become(user: SignedInUser, token?: string) {
   const former = session.get().user;
   if (user.id !== former?.id) {
     if (former) await forgetReads();
     await Promise.all([restoreDrafts(user.id), restoreReads(user)]);
   }
+  accessToken = token;
   if (JSON.stringify(user) !== JSON.stringify(former)) session.set({ user });
 }
 
@@ -43,9 +52,8 @@ export async function startSession(started: Session) {
     refreshToken.keep(started.refreshToken),
     storage.write(USER_KEY, started.user),
     storage.remove(SIGN_OUT_OWED_KEY),
+    become(started.user, started.accessToken),
   ]);
-  await become(started.user);
-  accessToken = started.accessToken;
 }
 
 async function endLocally(endedBecause?: string) {
@@ -57,12 +65,10 @@ async function endLocally(endedBecause?: string) {
 /** Only the server can remove a browser's cookie, so a sign-out without signal is owed until it gets through. */
 async function tellServerOfSignOut(body: Awaited<ReturnType<typeof refreshToken.present>>) {
   await storage.write(SIGN_OUT_OWED_KEY, true);
-  await refreshToken
-    .exclusively(() => send(authApi.signOut, { body }))
-    .then(
-      () => storage.remove(SIGN_OUT_OWED_KEY),
-      () => {},
-    );
+  await inTurn(() => send(authApi.signOut, { body })).then(
+    () => storage.remove(SIGN_OUT_OWED_KEY),
+    () => {},
+  );
 }
 
 export async function signOut() {
@@ -82,18 +88,17 @@ async function renew() {
   const asker = session.get().user;
   const notTheirs = new ApiError(401, { code: "not_signed_in", message: "" });
   if (!asker) throw notTheirs;
+  const askerLeft = () => session.get().user?.id !== asker.id;
   try {
-    const renewed = await refreshToken.exclusively(async () =>
-      send(authApi.refresh, { body: await refreshToken.present() }),
-    );
-    if (session.get().user?.id !== asker.id) throw notTheirs;
+    const renewed = await inTurn(async () => send(authApi.refresh, { body: await refreshToken.present() }));
+    if (askerLeft()) throw notTheirs;
     await startSession(renewed);
     // Another tab changed user. What one person asked for must not be sent as the other.
     if (renewed.user.id !== asker.id) throw notTheirs;
     return renewed.accessToken;
   } catch (error) {
     // Only the server's own word signs anybody out; a failing network never does.
-    if (error instanceof ApiError && error.status === 401 && error !== notTheirs) await endLocally(error.message);
+    if (error instanceof ApiError && error.status === 401 && !askerLeft()) await endLocally(error.message);
     throw error;
   }
 }
