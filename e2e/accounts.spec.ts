@@ -153,3 +153,33 @@ for (const late of ["sign-out", "refresh"])
       expect(await renewed.json()).toMatchObject({ user: { loginId: p.admin.loginId } });
       await expect(seen(tablet, p.admin.loginId)).toBeVisible();
     });
+
+test("a sign-out without signal is not undone by another tab", async ({ p, open }) => {
+  const tablet = await open(p.staff);
+  const context = tablet.context();
+  await context.route("**/api/auth/*", (route) => route.abort());
+  const other = await context.newPage();
+  await other.goto("/");
+  await expect(button(other, "Switch user")).toBeVisible();
+  await Promise.all([
+    tablet.waitForEvent("requestfailed", (request) => request.url().endsWith("/sign-out")),
+    button(tablet, "Switch user").click(),
+  ]);
+
+  await context.unrouteAll();
+  await expect(button(other, "Sign in")).toBeVisible({ timeout: 30_000 });
+  expect(await context.cookies()).toEqual([]);
+});
+
+test("a sign-out without signal reaches the server when the signal is back", async ({ p, open }) => {
+  const tablet = await open(p.staff, "/account");
+  const context = tablet.context();
+  await button(tablet, "Sign out").click();
+  await context.setOffline(true);
+  await confirm(tablet, "Sign out");
+  await expect(button(tablet, "Sign in")).toBeVisible();
+  expect(await context.cookies()).toHaveLength(1);
+
+  await context.setOffline(false);
+  await expect.poll(() => context.cookies()).toEqual([]);
+});

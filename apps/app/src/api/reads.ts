@@ -3,7 +3,7 @@ import type { Page } from "@game-meat/contract/core/shapes";
 import { useId, useMemo } from "react";
 import useSWR, { type SWRConfiguration } from "swr";
 import useSWRInfinite from "swr/infinite";
-import { call } from "./client";
+import { request } from "./client";
 import type { ApiError } from "./http";
 import { keepRead, keptRead } from "./kept-reads";
 import { useRefetchOnChange } from "./refetch";
@@ -40,7 +40,7 @@ export function useRead<R extends Route>(
 ): Read<ReplyOf<R>> {
   const [shared, own] = [useCacheKey(route, input), useId()];
   const key = uncached && shared ? shared + own : shared;
-  const { data, error, mutate } = useSWR(key, () => call(route, input as InputOf<R>) as Promise<unknown>, {
+  const { data, error, mutate } = useSWR(key, () => request(route, input as InputOf<R>) as Promise<unknown>, {
     ...options,
     fallbackData: useMemo(() => keptRead<unknown>(key), [key]),
     onSuccess: (reply, fetched) => keepRead(fetched, reply),
@@ -56,7 +56,7 @@ export function usePages<R extends Route>(route: R, input: InputOf<R> | null, op
   const key = useCacheKey(route, input);
   const fetchPage = async ([, cursor]: [string, string | undefined]) => {
     const { params, query } = input as { params?: object; query?: object };
-    const page: unknown = await call(route, { params, query: { ...query, cursor } } as never);
+    const page: unknown = await request(route, { params, query: { ...query, cursor } } as never);
     return page as Page<ItemOf<R>>;
   };
   const { data, error, mutate, size, setSize } = useSWRInfinite(

@@ -1,11 +1,12 @@
 import { authApi, type Session, type SignedInUser } from "@game-meat/contract/auth";
-import { allows, type Route } from "@game-meat/contract/core/route";
+import { allows, type BodyOf, type Route } from "@game-meat/contract/core/route";
 import { restoreDrafts } from "../forms/drafts";
 import { refreshToken } from "../platform/refresh-token";
 import { storage } from "../platform/storage";
 import { createStore } from "../store";
 import { ApiError, send } from "./http";
 import { forgetReads, restoreReads } from "./kept-reads";
+import { online } from "./online";
 
 interface SessionState {
   user?: SignedInUser;
@@ -30,7 +31,7 @@ export const useUser = () => session.use().user as SignedInUser;
 export const useMay = (route: Pick<Route, "roles">) => allows(route, session.use().user?.role);
 
 /** Requests that start, renew or end a session go one by one, or one person's late reply would sign out the next. */
-export function inTurn<T>(request: () => Promise<T>) {
+function inTurn<T>(request: () => Promise<T>) {
   const turn = lastTurn.then(() => refreshToken.exclusively(request));
   lastTurn = turn.catch(() => {});
   return turn;
@@ -46,15 +47,20 @@ async function become(user: SignedInUser, token?: string) {
   if (JSON.stringify(user) !== JSON.stringify(former)) session.set({ user });
 }
 
-/** Takes up what signing in, accepting an invite or a refresh returned. */
-export async function startSession(started: Session) {
-  await Promise.all([
+const takeUp = (started: Session) =>
+  Promise.all([
     refreshToken.keep(started.refreshToken),
     storage.write(USER_KEY, started.user),
-    storage.remove(SIGN_OUT_OWED_KEY),
     become(started.user, started.accessToken),
   ]);
-}
+
+/** Signs in as whoever the request answers with. */
+export const startSession = <Started extends Session>(request: () => Promise<Started>) =>
+  inTurn(async () => {
+    const started = await request();
+    await Promise.all([storage.remove(SIGN_OUT_OWED_KEY), takeUp(started)]);
+    return started;
+  });
 
 async function endLocally(endedBecause?: string) {
   accessToken = undefined;
@@ -63,17 +69,20 @@ async function endLocally(endedBecause?: string) {
 }
 
 /** Only the server can remove a browser's cookie, so a sign-out without signal is owed until it gets through. */
-async function tellServerOfSignOut(body: Awaited<ReturnType<typeof refreshToken.present>>) {
-  await storage.write(SIGN_OUT_OWED_KEY, true);
-  await inTurn(() => send(authApi.signOut, { body })).then(
-    () => storage.remove(SIGN_OUT_OWED_KEY),
-    () => {},
-  );
+async function sendOwedSignOut(presented?: BodyOf<typeof authApi.signOut>) {
+  if (!(await storage.read(SIGN_OUT_OWED_KEY))) return;
+  await send(authApi.signOut, { body: presented ?? (await refreshToken.present()) });
+  await storage.remove(SIGN_OUT_OWED_KEY);
 }
 
+const tryOwedSignOut: typeof sendOwedSignOut = (presented) => inTurn(() => sendOwedSignOut(presented)).catch(() => {});
+
+online.subscribe(() => online.get() && tryOwedSignOut());
+
 export async function signOut() {
-  const body = await refreshToken.present();
-  await Promise.all([endLocally(), tellServerOfSignOut(body)]);
+  const presented = await refreshToken.present();
+  await Promise.all([endLocally(), storage.write(SIGN_OUT_OWED_KEY, true)]);
+  await tryOwedSignOut(presented);
 }
 
 /** Opens as whoever was signed in, without waiting for the network. */
@@ -81,26 +90,29 @@ export async function restoreSession() {
   const user = await storage.read<SignedInUser>(USER_KEY);
   if (user) return become(user);
   await restoreDrafts();
-  if (await storage.read(SIGN_OUT_OWED_KEY)) void tellServerOfSignOut(await refreshToken.present());
+  void tryOwedSignOut();
 }
 
-async function renew() {
-  const asker = session.get().user;
+function renew() {
+  const askerId = session.get().user?.id;
+  const askerLeft = () => !askerId || session.get().user?.id !== askerId;
   const notTheirs = new ApiError(401, { code: "not_signed_in", message: "" });
-  if (!asker) throw notTheirs;
-  const askerLeft = () => session.get().user?.id !== asker.id;
-  try {
-    const renewed = await inTurn(async () => send(authApi.refresh, { body: await refreshToken.present() }));
+  return inTurn(async () => {
     if (askerLeft()) throw notTheirs;
-    await startSession(renewed);
-    // Another tab changed user. What one person asked for must not be sent as the other.
-    if (renewed.user.id !== asker.id) throw notTheirs;
-    return renewed.accessToken;
-  } catch (error) {
-    // Only the server's own word signs anybody out; a failing network never does.
-    if (error instanceof ApiError && error.status === 401 && !askerLeft()) await endLocally(error.message);
-    throw error;
-  }
+    try {
+      // Another tab may have signed out without signal.
+      await sendOwedSignOut();
+      const renewed = await send(authApi.refresh, { body: await refreshToken.present() });
+      if (!askerLeft()) await takeUp(renewed);
+      // Another tab may have changed user. What one person asked for must not be sent as the other.
+      if (askerLeft()) throw notTheirs;
+      return renewed.accessToken;
+    } catch (error) {
+      // Only the server's own word signs anybody out; a failing network never does.
+      if (error instanceof ApiError && error.status === 401 && !askerLeft()) await endLocally(error.message);
+      throw error;
+    }
+  });
 }
 
 /** The access token. Pass one that the server turned down to get its replacement. */

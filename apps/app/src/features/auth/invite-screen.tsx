@@ -1,7 +1,6 @@
 import { authApi } from "@game-meat/contract/auth";
 import useSWRImmutable from "swr/immutable";
 import { call } from "../../api/client";
-import { startSession } from "../../api/session";
 import { SaveButton } from "../../forms/form-screen";
 import { useRecordForm } from "../../forms/use-record-form";
 import { defineText, useText } from "../../i18n/language";
@@ -50,7 +49,7 @@ function InviteForm({ code }: { code: string }) {
     request: ({ password }) => ({ body: { code, password, ...refreshToken.delivery } }),
     confirm: null,
     savedMessage: null,
-    onSaved: (session) => startSession(session).then(goHome),
+    onSaved: goHome,
   });
   return (
     <FrontDoor title={t.title}>

@@ -1,5 +1,4 @@
 import { authApi } from "@game-meat/contract/auth";
-import { startSession } from "../../api/session";
 import { TextField } from "../../forms/fields";
 import { SaveButton } from "../../forms/form-screen";
 import { useRecordForm } from "../../forms/use-record-form";
@@ -44,7 +43,7 @@ export default function SetUpScreen({ code }: Params<"SetUp">) {
         { label: t.loginId, value: loginId },
       ],
     },
-    onSaved: (session) => startSession(session).then(goHome),
+    onSaved: goHome,
   });
   return (
     <FrontDoor title={t.title}>

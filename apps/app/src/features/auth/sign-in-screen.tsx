@@ -1,6 +1,6 @@
 import { authApi } from "@game-meat/contract/auth";
 import type { ReactNode } from "react";
-import { startSession, useSession } from "../../api/session";
+import { useSession } from "../../api/session";
 import { TextField } from "../../forms/fields";
 import { SaveButton } from "../../forms/form-screen";
 import { useRecordForm } from "../../forms/use-record-form";
@@ -44,7 +44,6 @@ function SignInForm({ changeServer }: { changeServer: ReactNode }) {
     request: (values) => ({ body: { ...values, ...refreshToken.delivery } }),
     confirm: null,
     savedMessage: null,
-    onSaved: startSession,
   });
   const colleagues = deviceUsers.use();
   function pick(loginId: string) {
