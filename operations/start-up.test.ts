@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from "node:fs";
+import { existsSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { applicationsApi } from "@game-meat/contract/applications";
@@ -28,6 +28,7 @@ test("a wrong setting, a busy port or an unreachable database stops start-up wit
   ]) {
     const { code, stderr } = await runCommand({ ...onBusyPort, ...variables }, "serve").catch((failure) => failure);
     expect([code, stderr.trim().split("\n")]).toEqual([1, [expect.stringMatching(cause)]]);
+    expect(existsSync(join(DATA_DIR, "postgres/postmaster.pid")), "the database was left open").toBe(false);
   }
 });
 

@@ -9,7 +9,8 @@ import { readSettings } from "../settings";
 import { acceptCommands } from "./control";
 import { operations } from "./operations";
 
-export async function serve(services: Services) {
+/** Returns how to stop again. */
+async function start(services: Services) {
   const { host, port, dataDir, databaseUrl, publicUrl, backupDir } = services.settings;
   await services.files.check();
   if (backupDir) await requireFolder("BACKUP_DIR", backupDir);
@@ -30,7 +31,6 @@ export async function serve(services: Services) {
     // A request in flight would otherwise leave its connection open until keep-alive runs out.
     setInterval(() => server.server.closeIdleConnections(), 100).unref();
     await Promise.all([server.close(), stopCommands?.()]);
-    await services.close();
   }
 
   const link = await setupLink(services);
@@ -43,6 +43,14 @@ export async function serve(services: Services) {
     });
   console.log(`Game Meat Trading is at ${publicUrl}\nData: ${dataDir}`);
   if (link) console.log(`Set up your processor with this one-time link: ${link}`);
+  return stop;
+}
+
+export async function serve(services: Services) {
+  const stop = await start(services).catch(async (error) => {
+    await services.close();
+    throw error;
+  });
 
   process.once("uncaughtException", (error) => {
     console.error(error.stack);
@@ -51,7 +59,7 @@ export async function serve(services: Services) {
 
   let stopping: Promise<void> | undefined;
   // npm passes on a signal that the terminal has already sent, so a second one must not cut the first short.
-  for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => (stopping ??= stop()));
+  for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => (stopping ??= stop().then(services.close)));
 }
 
 export const serveCommand = new Command("serve")
