@@ -2,7 +2,7 @@ import { usersApi } from "@game-meat/contract/users";
 import { PASSWORD } from "../testing/processor";
 import { startProduct } from "../testing/product";
 import { expectAccessible } from "./support/access";
-import { button, confirm, DESKTOP, expect, field, save, seen, signIn, test } from "./support/test";
+import { button, confirm, DESKTOP, expect, field, reopen, save, seen, signIn, test } from "./support/test";
 
 test("an empty server leads from its link to prices and a first hunter, in Japanese", async ({ open }) => {
   const fresh = await startProduct();
@@ -74,7 +74,7 @@ test("a failing network signs nobody out, and a disabled account does at once", 
   const page = await open(p.hunter);
   await expect(seen(page, "架空の沢")).toBeVisible();
   await page.route("**/api/**", (route) => route.abort());
-  await page.reload();
+  await reopen(page);
   await expect(seen(page, "架空の沢")).toBeVisible();
 
   await page.unrouteAll();

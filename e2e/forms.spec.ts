@@ -1,6 +1,6 @@
 import { organizationApi } from "@game-meat/contract/organization";
 import { usersApi } from "@game-meat/contract/users";
-import { button, confirm, DESKTOP, expect, field, save, seen, test } from "./support/test";
+import { button, confirm, DESKTOP, expect, field, reopen, save, seen, test } from "./support/test";
 
 test("a form explains bad input, keeps its draft, and merges with somebody else's save", async ({ p, open }) => {
   const page = await open(p.admin, "/organization", DESKTOP);
@@ -15,7 +15,7 @@ test("a form explains bad input, keeps its draft, and merges with somebody else'
   await expect(button(page, "Save")).toBeDisabled();
   await page.context().setOffline(false);
   await p.admin.call(organizationApi.update, { body: { phone: "000-0000-0000" } });
-  await page.reload();
+  await reopen(page);
   await expect(field(page, "Address")).toHaveValue("見本県架空市1-2");
 
   await button(page, "Save").click();
@@ -27,7 +27,7 @@ test("a form explains bad input, keeps its draft, and merges with somebody else'
   const saved = { address: "見本県架空市1-2", phone: "000-0000-0000", invoiceRegNo: "T1234567890123" };
   expect(await p.admin.call(organizationApi.get)).toMatchObject(saved);
 
-  await page.reload();
+  await reopen(page);
   await expect(field(page, "Registration number")).toHaveValue("T1234567890123");
   await expect(seen(page, "draft was restored")).toBeHidden();
 });

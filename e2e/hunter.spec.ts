@@ -1,7 +1,7 @@
 import { capturesApi } from "@game-meat/contract/captures";
 import { photosApi } from "@game-meat/contract/photos";
 import sharp from "sharp";
-import { button, choose, confirm, expect, field, loseNextReply, save, seen, test } from "./support/test";
+import { button, choose, confirm, expect, field, loseNextReply, reopen, save, seen, test } from "./support/test";
 
 test("a repeat capture takes six taps from home to its QR code, with no typing", async ({ p, open }) => {
   await p.registered({ lat: 35.1, lng: 135.1 });
@@ -78,7 +78,7 @@ test("three drafts with photos, kept with no signal, become exactly three captur
     await expect(seen(page, `Deer · ${place}`)).toBeVisible();
   }
 
-  await page.reload();
+  await reopen(page);
   await expect(button(page, "Send 3 drafts")).toBeDisabled();
   await button(page, /^Show QR codes/).click();
   await expect(page.getByRole("img", { name: /^QR code/ })).toBeVisible();

@@ -85,6 +85,20 @@ export const loseNextReply = (page, url, method = "POST") => {
   });
 };
 
+/** Reloads once the device has stored what it was given. A reload in the same instant would abort those writes. */
+export async function reopen(page) {
+  await page.evaluate(
+    () =>
+      new Promise((stored) => {
+        // A transaction waits its turn behind the writes that began before it.
+        indexedDB.open("keyval-store").onsuccess = ({ target }) => {
+          target.result.transaction("keyval").objectStore("keyval").count().onsuccess = () => stored();
+        };
+      }),
+  );
+  await page.reload();
+}
+
 /** The bytes of the file that an action makes the browser save. */
 export async function downloadOf(page, action) {
   const [download] = await Promise.all([page.waitForEvent("download"), action()]);
