@@ -34,6 +34,8 @@ create table users (
   registered_from date,
   registered_to date,
   active boolean not null default true,
+  reading_key text collate "C" not null generated always as (search_key(coalesce(nullif(kana, ''), display_name))) stored,
+  person_key text not null generated always as (search_key(display_name || '|' || kana || '|' || login_id || '|' || coalesce(phone, ''))) stored,
   constraint users_registration_dates check (registered_from <= registered_to),
   unique (org_id, id),
   unique (org_id, hunter_id)

@@ -11,11 +11,10 @@ const userColumns = () => sql`
 export const userJson = (id: string) => jsonRow(sql`select ${userColumns()} from users u where u.id = ${id}`);
 
 /** Whether user `u` answers to what was typed, by name, reading, login ID or phone. */
-export const personMatches = (search: string) =>
-  sql`strpos(search_key(concat_ws('|', u.display_name, u.kana, u.login_id, u.phone)), search_key(${search})) > 0`;
+export const personMatches = (search: string) => sql`strpos(u.person_key, (select search_key(${search}))) > 0`;
 
 /** Puts user `u` in the order of the syllabary. */
-export const byReading = () => sql`search_key(coalesce(nullif(u.kana, ''), u.display_name)) collate "C"`;
+export const byReading = () => sql`u.reading_key`;
 
 export const userPageJson = ({ group, search, active, ...page }: QueryOf<typeof usersApi.list>) =>
   jsonPage(page, {
