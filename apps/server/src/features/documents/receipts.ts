@@ -19,7 +19,7 @@ export async function moneyToReceipt(
   const { due } = allocate(ledger);
   const dueYen = sum(ids.map((id) => due.get(id) ?? 0));
   if (pay && dueYen > 0) {
-    await recordPayment(tx, { ...pay, hunterId, yen: dueYen, captureIds: ids.filter((id) => due.get(id)) });
+    await recordPayment(tx, ledger, { ...pay, hunterId, yen: dueYen, captureIds: ids.filter((id) => due.get(id)) });
     ledger = await loadLedger(tx, hunterId);
   }
 

@@ -6,7 +6,7 @@ import { implement } from "../../http/handlers";
 import { requireConfirmation } from "../captures/deletion";
 import { byReading, personJson, personMatches } from "../users/queries";
 import { storedAccountJson } from "./bank-accounts";
-import { balanceOf, dueYen, type Ledger, ledgerJson, lockMoney } from "./ledger";
+import { balanceOf, dueYen, type Ledger, ledgerJson, loadLedger, lockMoney } from "./ledger";
 import { checkPayment, recordPayment } from "./store";
 
 const paymentColumns = () => sql`
@@ -32,7 +32,7 @@ export const paymentRoutes = implement(paymentsApi, {
   create: ({ body, db }) =>
     db.transaction(async (tx) => {
       await lockMoney(tx);
-      return loadPayment(tx, await recordPayment(tx, body));
+      return loadPayment(tx, await recordPayment(tx, await loadLedger(tx, body.hunterId), body));
     }),
 
   correct: ({ params: { id }, body: { revision, ...changes }, db }) =>
@@ -40,9 +40,8 @@ export const paymentRoutes = implement(paymentsApi, {
       await lockMoney(tx);
       const payment = await loadPayment(tx, id);
       requireRevision(payment, revision);
-      await checkPayment(
-        tx,
-        payment.hunter.id,
+      checkPayment(
+        await loadLedger(tx, payment.hunter.id),
         changes.yen - payment.yen,
         changes.captureIds?.filter((named) => !payment.captureIds.includes(named)),
       );
