@@ -124,6 +124,7 @@ test("check names planted breaches, and data from a newer version is refused", a
   await sql`update part_weights set line_yen = line_yen + 1 where ${animal}`;
   await sql`update captures set status = 'graded', condition = 'held', photo_ids = array[id] where id = ${season.capture.id}`;
   await sql`update butcherings set used_grams = 99000 where ${animal}`;
+  await sql`update delivery_figures set meat_grams = null where ${animal}`;
   await sql`update lots set shipped_grams = 1`;
   await sql`update counters set last = last + 1 where series like 'PS-%'`;
   await sql`update documents set total_yen = total_yen + 1`;

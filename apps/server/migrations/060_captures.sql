@@ -51,7 +51,8 @@ create table captures (
   -- Later stages repeat org_id and hunter_id, so that their policies need no join. This key keeps the copies true.
   unique (id, org_id, hunter_id)
 );
-create index on captures (hunter_id, captured_at, id);
+-- A hunter's index ends in org_id, for the staff's policy. Without it, Postgres also reads the whole organization's index.
+create index on captures (hunter_id, captured_at, id, org_id);
 create index on captures (org_id, captured_at, id);
 create index on captures (org_id, status, captured_at, id);
 create index on captures (org_id, captured_at, id) where condition is not null;

@@ -17,9 +17,8 @@ create table receptions (
   foreign key (capture_id, org_id, hunter_id) references captures (id, org_id, hunter_id),
   foreign key (org_id, received_by) references users (org_id, id)
 );
--- Totals are read from this index and its like on the later stages, since one processor's rows lie scattered among all.
-create index on receptions (org_id, received_on) include (capture_id, hunter_id, carcass_grams);
-create index on receptions (hunter_id, received_on);
+create index on receptions (org_id, received_on);
+create index on receptions (hunter_id, received_on, org_id);
 call count_revisions('receptions');
 call log_changes('receptions');
 call open_to_staff('receptions');

@@ -21,9 +21,7 @@ create table purchases (
   foreign key (org_id, price_version_id) references price_versions (org_id, id),
   foreign key (org_id, graded_by) references users (org_id, id)
 );
-create index on purchases (org_id, rank_id) include (capture_id, hunter_id, purchased_grams, tax_percent, subtotal_yen, total_yen);
--- With org_id in the key, the planner would expect one row a hunter and loop over it.
-create index on purchases (hunter_id) include (org_id, total_yen);
+create index on purchases (org_id, rank_id);
 call count_revisions('purchases');
 call log_changes('purchases');
 call open_to_staff('purchases');

@@ -16,7 +16,7 @@ create table butcherings (
   foreign key (capture_id, org_id, hunter_id) references purchases (capture_id, org_id, hunter_id),
   foreign key (org_id, done_by) references users (org_id, id)
 );
-create index on butcherings (org_id, done_at) include (capture_id, hunter_id, meat_grams, left_grams);
+create index on butcherings (org_id, done_at) include (capture_id, left_grams);
 create index on butcherings (hunter_id);
 call count_revisions('butcherings');
 call log_changes('butcherings');

@@ -13,7 +13,7 @@ create table payments (
   constraint payments_hunter foreign key (org_id, hunter_id) references users (org_id, hunter_id),
   foreign key (org_id, recorded_by) references users (org_id, id)
 );
-create index on payments (hunter_id, paid_on) include (org_id, yen);
+create index on payments (hunter_id, paid_on, org_id) include (yen);
 create index on payments (org_id, paid_on);
 call count_revisions('payments');
 call log_changes('payments');
@@ -43,7 +43,7 @@ create table bank_accounts (
   account_number text not null check (account_number ~ '^[0-9]{7}$'),
   holder text not null,
   client_code text,
-  unique nulls not distinct (org_id, hunter_id),
+  unique nulls not distinct (hunter_id, org_id),
   foreign key (org_id, hunter_id) references users (org_id, hunter_id)
 );
 call count_revisions('bank_accounts');
@@ -74,9 +74,11 @@ call open_to_admins('transfer_files');
 grant insert, update (state) on transfer_files to gm_admin;
 
 -- Staff may not read the file, yet must not hand out cash that is already on its way by transfer.
-create function awaiting_transfer_yen(hunter uuid) returns bigint language sql stable security definer set search_path = public, pg_temp
-return (
-  select coalesce(sum(line.yen), 0)
-  from transfer_files f, jsonb_to_recordset(f.content -> 'transfers') line ("hunterId" uuid, yen integer)
-  where f.org_id = actor_org() and f.state = 'open' and line."hunterId" = hunter and (hunter = actor_id() or not actor_is_hunter())
-);
+create function awaiting_transfer_yen(hunter uuid) returns bigint language plpgsql stable security definer set search_path = public, pg_temp as $$
+begin
+  return (
+    select coalesce(sum(line.yen), 0)
+    from transfer_files f, jsonb_to_recordset(f.content -> 'transfers') line ("hunterId" uuid, yen integer)
+    where f.org_id = actor_org() and f.state = 'open' and line."hunterId" = hunter and (hunter = actor_id() or not actor_is_hunter())
+  );
+end $$;

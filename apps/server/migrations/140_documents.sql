@@ -29,8 +29,9 @@ create table documents (
   foreign key (supersedes, org_id, hunter_id) references documents (id, org_id, hunter_id)
 );
 create index on documents (org_id, issued_at, id);
-create index on documents (hunter_id, issued_at, id);
-create index on documents (org_id, last_day);
+create index on documents (hunter_id, issued_at, id, org_id);
+create index on documents (org_id, type, last_day);
+create index on documents (org_id) where outdated and state = 'live';
 create index on documents (issued_at) where file_key is null;
 create index on documents (confirm_by) where confirmation is null and state = 'live';
 call log_changes('documents');
@@ -59,8 +60,6 @@ create table document_items (
 );
 create unique index document_items_one_invoice on document_items (capture_id) where live and type = 'invoice';
 create index on document_items (capture_id);
-create index on document_items (org_id, last_day) where live and rounding_yen <> 0;
-create index on document_items (hunter_id) include (org_id, rounding_yen) where live and rounding_yen <> 0;
 call log_changes('document_items', 'document_id');
 call open_to_staff('document_items');
 call open_to_its_hunter('document_items');

@@ -19,6 +19,9 @@ export const invariants = (): Record<string, Fragment> => ({
       when exists (select from lot_sources where capture_id = c.id) then 'processed' when exists (select from butcherings where capture_id = c.id) then 'butchered'
       when exists (select from purchases where capture_id = c.id) then 'graded' when exists (select from receptions where capture_id = c.id) then 'received'
       else 'registered' end`,
+  "the figures that totals add up are not those of the stages": sql`
+    select c.code from delivery_figures f full join figures_of_stages s using (capture_id) join captures c on c.id = capture_id
+    where row(f.*) is distinct from row(s.*)`,
   "a safety status does not follow from the restrictions": sql`
     select c.code from captures c
     where (c.condition is not null) <> (c.id in (select capture_id from restrictions where closed_at is null and grams is null))`,

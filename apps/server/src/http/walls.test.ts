@@ -116,7 +116,7 @@ test("the change log shows all of that, page by page", async ({ cast: { p, table
     cursor = nextCursor;
   }
   const unlogged = tables.map(({ name }) => name).filter((name) => !logged.has(name));
-  expect(unlogged).toEqual(["change_log", "counters", "invites", "notifications"]);
+  expect(unlogged).toEqual(["change_log", "counters", "delivery_figures", "invites", "notifications"]);
 });
 
 test("by direct SQL, no outsider reads, changes, deletes or adds to any table's rows", async ({ server, cast }) => {
@@ -169,7 +169,7 @@ test("every table has row security, and every business table a log trigger", asy
   const without = (feature) => tables.filter((table) => !table[feature]).map(({ name }) => name);
   expect(without("secured")).toEqual(["migrations"]);
   expect(without("logged")).toEqual([
-    ...["applications", "attempts", "change_log", "counters", "idempotency_keys", "invites", "migrations"],
-    ...["notifications", "passwords", "refresh_tokens", "server_secret", "sessions", "sign_in_names"],
+    ...["applications", "attempts", "change_log", "counters", "delivery_figures", "idempotency_keys", "invites"],
+    ...["migrations", "notifications", "passwords", "refresh_tokens", "server_secret", "sessions", "sign_in_names"],
   ]);
 });

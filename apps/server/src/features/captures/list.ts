@@ -1,6 +1,6 @@
 import type { capturesApi } from "@game-meat/contract/captures";
 import type { QueryOf } from "@game-meat/contract/core/route";
-import { addMonths, japanInstant } from "@game-meat/domain/calendar";
+import { addDays, addMonths, japanInstant } from "@game-meat/domain/calendar";
 import { normalizeCode } from "@game-meat/domain/codes";
 import { readScan } from "@game-meat/domain/scans";
 import { jsonPage } from "../../db/json";
@@ -22,12 +22,21 @@ function captureMatches(search: string) {
 
 const startOf = (month: string) => japanInstant(`${month}-01`);
 
-export const capturePageJson = (query: QueryOf<typeof capturesApi.list>) => {
-  const { status, species, month, hunterId, rankId, receivedFrom, receivedTo, condition, inStock, search } = query;
-  const receivedWithin = allOf(
+type Query = QueryOf<typeof capturesApi.list>;
+
+function deliveryMatches({ rankId, receivedFrom, receivedTo }: Query) {
+  const among = sql`c.id in (select capture_id from delivery_figures where ${allOf(
+    rankId && sql`rank_id = ${rankId}`,
     receivedFrom && sql`received_on >= ${receivedFrom}`,
     receivedTo && sql`received_on <= ${receivedTo}`,
-  );
+  )})`;
+  // The planner always expects few matches, and fetches and sorts them all. "is true" has it walk the list past a hashed set.
+  const few = receivedFrom && receivedTo && receivedTo <= addDays(receivedFrom, 31);
+  return few ? among : sql`(${among}) is true`;
+}
+
+export const capturePageJson = (query: Query) => {
+  const { status, species, month, hunterId, rankId, receivedFrom, receivedTo, condition, inStock, search } = query;
   return jsonPage(query, {
     ...captureSummary,
     from: sql`captures`,
@@ -40,8 +49,7 @@ export const capturePageJson = (query: QueryOf<typeof capturesApi.list>) => {
       condition && sql`c.condition = ${condition}`,
       inStock && sql`c.condition is null and c.id in (select capture_id from butcherings where left_grams > 0)`,
       search && captureMatches(search),
-      rankId && sql`c.id in (select capture_id from purchases where rank_id = ${rankId})`,
-      (receivedFrom || receivedTo) && sql`c.id in (select capture_id from receptions where ${receivedWithin})`,
+      (rankId || receivedFrom || receivedTo) && deliveryMatches(query),
     ),
     orderBy: [sql`c.captured_at`, sql`c.id`],
   });

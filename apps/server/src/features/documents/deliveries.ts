@@ -29,7 +29,7 @@ export async function gatherDeliveries(tx: Transaction, request: DocumentRequest
   const { type, captureIds } = request;
   const animals = await tx<
     { id: string; hunterId: string }[]
-  >`select id, hunter_id from captures where ${chosenBy(request)} order by id for share`;
+  >`select id, hunter_id from captures where ${chosenBy(request)} order by id for no key update`;
   if (captureIds && animals.length < new Set(captureIds).size) throw commonRefusals.not_found();
   if (animals.length > MAX_DELIVERIES) throw documentRefusals.too_many_deliveries({ max: MAX_DELIVERIES });
   const hunterId = request.hunterId ?? animals[0]?.hunterId ?? "";

@@ -16,6 +16,7 @@ import { draftDocuments } from "./draft";
 import { fileKeyOf, pdfOf } from "./files";
 import { issueDraft, totalToIssue } from "./issue";
 import { documentJson, documentPageJson, loadDocument } from "./queries";
+import { retireDocument } from "./retire";
 import { draftSuccessor } from "./successor";
 
 const rehearse = (db: ActorDatabase, request: DocumentRequest) =>
@@ -116,7 +117,8 @@ export const documentRoutes = implement(documentsApi, {
   delete: ({ params: { id }, query, db }) =>
     db.transaction(async (tx) => {
       await lockMoney(tx);
-      requireConfirmation(query.confirm, (await loadDocument(tx, id)).number);
-      await tx`update documents set state = 'deleted' where id = ${id}`;
+      const document = await loadDocument(tx, id);
+      requireConfirmation(query.confirm, document.number);
+      await retireDocument(tx, document, "deleted");
     }),
 });

@@ -3,6 +3,7 @@ import type { Transaction } from "../../db/sql";
 import { lockMoney } from "../payments/ledger";
 import { draftDocuments } from "./draft";
 import { loadDocument } from "./queries";
+import { retireDocument } from "./retire";
 
 /** Retires a document, and drafts it anew for the same deliveries. */
 export async function draftSuccessor(tx: Transaction, id: string) {
@@ -10,11 +11,10 @@ export async function draftSuccessor(tx: Transaction, id: string) {
   const replaced = await loadDocument(tx, id);
   const { state, type, captureIds, periodFrom: from, periodTo: to } = replaced;
   if (state !== "live") throw documentRefusals.document_not_live();
-  // The animals are locked before the document, as a correction of one does.
-  const days = await tx<{ day: string }[]>`
-    select r.received_on as day from captures c join receptions r on r.capture_id = c.id
-    where c.id = any(${captureIds}) order by c.id for share of c`;
-  await tx`update documents set state = 'superseded' where id = ${id}`;
+  await retireDocument(tx, replaced, "superseded");
+  const days = await tx<
+    { day: string }[]
+  >`select received_on as day from receptions where capture_id = any(${captureIds})`;
   // A correction can have moved a delivery out of the period, which is then no longer stated.
   const period = from && to && days.every(({ day }) => from <= day && day <= to) ? { from, to } : null;
   return { replaced, draft: await draftDocuments(tx, { type, captureIds }, { id, period }) };

@@ -6,13 +6,12 @@ import { type Fragment, sql } from "../../db/sql";
  */
 export const deliveries = (where: Fragment) => sql`(
   select * from (
-    select r.capture_id, r.hunter_id, r.received_on, p.rank_id, 1 as count, r.carcass_grams::integer, p.purchased_grams, b.meat_grams,
-      p.tax_percent, p.subtotal_yen, p.total_yen, 0 as rounding_yen
-    from receptions r left join purchases p using (capture_id, hunter_id) left join butcherings b using (capture_id, hunter_id)
+    select capture_id, hunter_id, received_on, species, rank_id, 1 as count, carcass_grams, purchased_grams, meat_grams,
+      tax_percent, subtotal_yen, total_yen, 0 as rounding_yen
+    from delivery_figures
     union all
-    select i.capture_id, i.hunter_id, i.last_day, (select rank_id from purchases where capture_id = i.capture_id), 0, null, null, null,
-      i.tax_percent, 0, i.rounding_yen, i.rounding_yen
-    from document_items i where i.live and i.rounding_yen <> 0
+    select capture_id, hunter_id, rounding_day, species, rank_id, 0, null, null, null, rounding_percent, 0, rounding_yen, rounding_yen
+    from delivery_figures where rounding_yen <> 0
   ) lines where ${where}
 ) d`;
 

@@ -6,7 +6,7 @@ import { jsonRow, jsonRows, load } from "../../db/json";
 import { type Fragment, sql, type Transaction } from "../../db/sql";
 import { deliveries } from "../history/totals";
 import { accountJson } from "../payments/bank-accounts";
-import { balanceOf, loadLedger } from "../payments/ledger";
+import { balanceOf, chargedYen, loadLedger } from "../payments/ledger";
 import { byReading, personJson } from "../users/queries";
 
 export const transferFileJson = (condition: Fragment) =>
@@ -22,7 +22,7 @@ type Row = Omit<MonthRow, "bankProblem"> & { account: BankAccount | null; paysLa
  */
 function rowsJson(month: Month) {
   const { from, to } = monthPeriod(month);
-  const laterDeliveries = sql`(select capture_id from receptions where received_on > ${to})`;
+  const laterDeliveries = sql`(select capture_id from delivery_figures where received_on > ${to})`;
   return jsonRows(sql`
     select ${personJson(sql`u.id`)} as hunter, not has_password(u.id) as "onPaper", ${accountJson(sql`u.id`)} as account,
       coalesce(m.deliveries, 0) as deliveries, coalesce(m.ungraded, 0) as ungraded, coalesce(m.uninvoiced, 0) as uninvoiced,
@@ -31,23 +31,17 @@ function rowsJson(month: Month) {
       coalesce(paid.yen - paid.maybe_later < owed.yen, false) as "paysLater"
     from users u
     left join (
-      select r.hunter_id, count(*) as deliveries,
-        count(*) filter (where c.status = 'received' and c.condition is distinct from 'condemned') as ungraded,
-        count(*) filter (where c.status <> 'received' and i.document_id is null) as uninvoiced,
-        count(distinct i.document_id) filter (where (select outdated from documents where id = i.document_id)) as outdated
-      from receptions r join captures c on c.id = r.capture_id
-      left join document_items i on i.capture_id = r.capture_id and i.live and i.type = 'invoice'
-      where r.received_on between ${from} and ${to} group by 1
+      select f.hunter_id, count(*) as deliveries,
+        count(*) filter (
+          where f.total_yen is null and (select condition from captures where id = f.capture_id) is distinct from 'condemned'
+        ) as ungraded,
+        count(*) filter (where f.total_yen is not null and i.document_id is null) as uninvoiced,
+        count(distinct i.document_id) filter (where i.document_id in (select id from documents where outdated and state = 'live')) as outdated
+      from delivery_figures f left join document_items i on i.capture_id = f.capture_id and i.live and i.type = 'invoice'
+      where f.received_on between ${from} and ${to} group by 1
     ) m using (hunter_id)
     left join (select hunter_id, sum(total_yen) as yen from ${deliveries(sql`received_on between ${from} and ${to}`)} group by 1) t using (hunter_id)
-    left join (
-      select hunter_id, sum(yen) as yen
-      from (
-        select hunter_id, capture_id, total_yen as yen from purchases
-        union all select hunter_id, capture_id, rounding_yen from document_items where live and rounding_yen <> 0
-      ) charges
-      where capture_id not in ${laterDeliveries} group by 1
-    ) owed using (hunter_id)
+    left join (select hunter_id, sum(${chargedYen()}) as yen from delivery_figures where received_on <= ${to} group by 1) owed using (hunter_id)
     left join (
       select hunter_id, sum(yen) as yen,
         sum(yen) filter (
@@ -64,10 +58,11 @@ function rowsJson(month: Month) {
 export async function monthOverview(tx: Transaction, month: Month) {
   const { to } = monthPeriod(month);
   const rows = await load<Row[]>(tx, rowsJson(month));
-  for (const row of rows.filter(({ paysLater }) => paysLater)) {
+  async function workOutDue(row: Row) {
     const { unpaid } = balanceOf(await loadLedger(tx, row.hunter.id));
     row.dueYen = sum(unpaid.filter(({ receivedOn }) => receivedOn <= to).map(({ dueYen }) => dueYen));
   }
+  await Promise.all(rows.filter(({ paysLater }) => paysLater).map(workOutDue));
   const rest = await load<{ payer: BankAccount | null; openFile: TransferFile | null }>(
     tx,
     jsonRow(sql`select ${accountJson()} as payer, ${transferFileJson(sql`state = 'open'`)} as "openFile"`),

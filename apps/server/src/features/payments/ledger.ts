@@ -13,30 +13,28 @@ export interface Ledger {
   awaitingTransferYen: number;
 }
 
-const roundings = (hunterId: string | Fragment) =>
-  sql`document_items i where i.hunter_id = ${hunterId} and i.live and i.rounding_yen <> 0`;
+/** What is owed for a row of `delivery_figures`, or null until it is graded. */
+export const chargedYen = () => sql`total_yen + rounding_yen`;
 
 export const ledgerJson = (hunterId: string) =>
   jsonRow(sql`
     select
       ${jsonRows(sql`
-        select p.capture_id as "captureId", r.received_on as "receivedOn", p.total_yen + coalesce(i.rounding_yen, 0) as yen
-        from purchases p join receptions r using (capture_id, hunter_id) left join (select * from ${roundings(hunterId)}) i using (capture_id)
-        where p.hunter_id = ${hunterId} order by r.received_at, r.tag_number`)} as charges,
+        select capture_id as "captureId", received_on as "receivedOn", ${chargedYen()} as yen
+        from delivery_figures where hunter_id = ${hunterId} and total_yen is not null order by received_at, tag_number`)} as charges,
       ${jsonRows(sql`
         select id, yen, capture_ids as "captureIds", paid_on as "paidOn", method
         from payments where hunter_id = ${hunterId} order by created_at, id`)} as payments,
       ${jsonRows(sql`
         select payment_id as "paymentId", capture_id as "captureId", yen
         from receipt_lines where hunter_id = ${hunterId} and live order by payment_id, capture_id`)} as receipted,
-      (select coalesce(sum(i.rounding_yen), 0) from ${roundings(hunterId)}) as "roundingYen",
+      (select coalesce(sum(rounding_yen), 0) from delivery_figures where hunter_id = ${hunterId}) as "roundingYen",
       awaiting_transfer_yen(u.id) as "awaitingTransferYen"
     from users u where u.hunter_id = ${hunterId}`);
 
 /** The `dueYen` of `balanceOf`, as sums alone, for a list of hunters. */
 export const dueYen = (hunterId: Fragment) => sql`
-  (select coalesce(sum(total_yen), 0) from purchases where hunter_id = ${hunterId})
-  + (select coalesce(sum(i.rounding_yen), 0) from ${roundings(hunterId)})
+  (select coalesce(sum(${chargedYen()}), 0) from delivery_figures where hunter_id = ${hunterId})
   - (select coalesce(sum(yen), 0) from payments where hunter_id = ${hunterId})`;
 
 export const loadLedger = (tx: Transaction, hunterId: string) => load<Ledger>(tx, ledgerJson(hunterId));

@@ -93,6 +93,11 @@ test("over random seasons, screens, documents, balances and exports agree to the
     );
     for (const [step, n] of steps) await STEPS[step](p, n).catch(unlessInConflict);
 
+    const strays = await server.services.asOwner(
+      (tx) => tx`select from (table delivery_figures except table figures_of_stages) strays where org_id = ${p.orgId}`,
+    );
+    expect(strays).toHaveLength(0);
+
     for (const document of await documentsOf(p))
       if (document.outdated) await supersede(p, document).catch(unlessInConflict);
     await issue(p, { type: "invoice" }).catch(unlessInConflict);
