@@ -121,6 +121,8 @@ begin
   if tg_argv[0] = 'refuse' then
     perform refuse('stage_in_use', jsonb_build_object('obstacles', (select string_agg(number, ', ' order by number) from documents where id = any (stating))));
   end if;
+  -- The hunter before the documents, as a change of registration locks them.
+  perform from users where id = coalesce(new.hunter_id, old.hunter_id) for key share;
   update documents set outdated = true where id = any (stating) and not outdated;
   return null;
 end $$;

@@ -1,7 +1,8 @@
 // What becomes of an issued document when something else changes afterwards.
+import { setTimeout as sleep } from "node:timers/promises";
 import { api } from "@game-meat/contract/api";
 import { expect } from "vitest";
-import { test } from "../../../../../testing/server";
+import { onRealPostgres, test } from "../../../../../testing/server";
 import { confirmBySilence } from "./chores";
 
 const body = { renderOnDevice: true };
@@ -65,3 +66,26 @@ test("a registration outdates the invoices whose days it covers, and nothing con
     { id: successor.id },
   ]);
 });
+
+test.runIf(onRealPostgres)(
+  "a registration can be saved while an invoice is corrected, replaced or issued",
+  async ({ p }) => {
+    await p.admin.call(api.organization.update, { body: { invoiceRegNo: "T1234567890123" } });
+    const register = (invoiceRegNo) =>
+      p.admin.call(api.users.update, { params: p.hunter, body: { invoiceRegNo, registeredFrom: "2026-01-01" } });
+    const meanwhile = [
+      (graded) => issue(p, "invoice", graded).then(() => () => p.grade(graded, { parts: p.parts(1000) })),
+      (graded) =>
+        issue(p, "invoice", graded).then((params) => () => p.staff.call(api.documents.supersede, { params, body })),
+      (graded) => () => issue(p, "invoice", graded),
+    ];
+    for (let delay = 0; delay < 10; delay++)
+      for (const prepare of meanwhile) {
+        await register(null);
+        const act = await prepare(await p.graded());
+        await Promise.all([act(), sleep(delay).then(() => register("T8700110005901"))]);
+        const [latest] = (await p.staff.call(api.documents.list)).items;
+        expect(latest.qualified || latest.outdated).toBe(true);
+      }
+  },
+);

@@ -4,6 +4,7 @@ import { patchRow } from "../../db/revisions";
 import { columns, found } from "../../db/sql";
 import { implement } from "../../http/handlers";
 import { createInvite, showInvite } from "../auth/invites";
+import { lockMoney } from "../payments/ledger";
 import { userJson, userPageJson } from "./queries";
 
 export const userRoutes = implement(usersApi, {
@@ -27,6 +28,8 @@ export const userRoutes = implement(usersApi, {
         (await tx`select from captures where hunter_id = ${id} limit 1`).length > 0
       )
         throw userRefusals.hunter_has_records();
+      // An invoice that is being issued must either state the new registration or be outdated by it.
+      await lockMoney(tx);
       await patchRow(tx, "users", id, body);
       return load(tx, userJson(id));
     }),
