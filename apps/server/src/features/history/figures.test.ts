@@ -1,4 +1,5 @@
 // Totals are read from a copy of each delivery's figures, which must follow every change to its stages.
+import { setTimeout as sleep } from "node:timers/promises";
 import { api } from "@game-meat/contract/api";
 import { expect } from "vitest";
 import { furnish } from "../../../../../testing/examples";
@@ -79,7 +80,7 @@ test.runIf(onRealPostgres)("an invoice can be deleted while its deliveries are b
     await Promise.all([
       ...animals.map((animal) => p.grade(animal, { parts: p.parts(1000) })),
       // Each round meets the corrections at a later step.
-      new Promise((start) => setTimeout(start, round / 2)).then(() => remove(p, api.documents.delete, invoice)),
+      sleep(round / 2).then(() => remove(p, api.documents.delete, invoice)),
     ]);
   }
   expect(await totalsBy(p, "hunter")).toMatchObject([{ totalYen: 14_580 + ROUNDS * 2 * 3240, roundingYen: 0 }]);

@@ -15,6 +15,7 @@ import fc from "fast-check";
 import { expect } from "vitest";
 import { createProcessor } from "../../../../../testing/processor";
 import { test } from "../../../../../testing/server";
+import { invariants } from "../../archive/check";
 
 const YEAR = { from: "2026-01-01", to: "2026-12-31" };
 const dayOf = (n) => `2026-${10 + (n % 3)}-${10 + (n % 19)}`;
@@ -94,7 +95,7 @@ test("over random seasons, screens, documents, balances and exports agree to the
     for (const [step, n] of steps) await STEPS[step](p, n).catch(unlessInConflict);
 
     const strays = await server.services.asOwner(
-      (tx) => tx`select from (table delivery_figures except table figures_of_stages) strays where org_id = ${p.orgId}`,
+      (tx) => tx`${invariants()["the figures that totals add up are not those of the stages"]}`,
     );
     expect(strays).toHaveLength(0);
 
