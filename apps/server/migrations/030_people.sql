@@ -40,6 +40,7 @@ create table users (
   unique (org_id, id),
   unique (org_id, hunter_id)
 );
+create index on users (hunter_id);
 call count_revisions('users');
 call log_changes('users');
 call open_to_staff('users');

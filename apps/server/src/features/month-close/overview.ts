@@ -22,7 +22,11 @@ type Row = Omit<MonthRow, "bankProblem"> & { account: BankAccount | null; paysLa
  */
 function rowsJson(month: Month) {
   const { from, to } = monthPeriod(month);
-  const laterDeliveries = sql`(select capture_id from delivery_figures where received_on > ${to})`;
+  // Years of them follow an old month, so this takes only the hunters whose payments name any.
+  const laterDeliveries = sql`(
+    select capture_id from (select distinct hunter_id from payments where capture_ids <> '{}') naming,
+      lateral (select capture_id from delivery_figures where hunter_id = naming.hunter_id and received_on > ${to} offset 0) later
+  )`;
   return jsonRows(sql`
     select ${personJson(sql`u.id`)} as hunter, not has_password(u.id) as "onPaper", ${accountJson(sql`u.id`)} as account,
       coalesce(m.deliveries, 0) as deliveries, coalesce(m.ungraded, 0) as ungraded, coalesce(m.uninvoiced, 0) as uninvoiced,
