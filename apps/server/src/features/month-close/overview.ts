@@ -22,7 +22,9 @@ type Row = Omit<MonthRow, "bankProblem"> & { account: BankAccount | null; paysLa
  */
 function rowsJson(month: Month) {
   const { from, to } = monthPeriod(month);
-  // Years of them follow an old month, so this takes only the hunters whose payments name any.
+  // Fenced off, or the planner walks every facility's payments by hunter to save a sort.
+  const payments = sql`(select id, hunter_id, yen, capture_ids from payments offset 0) payments`;
+  // Years of deliveries follow an old month, so this takes only the hunters whose payments name any.
   const laterDeliveries = sql`(
     select capture_id from (select distinct hunter_id from payments where capture_ids <> '{}') naming,
       lateral (select capture_id from delivery_figures where hunter_id = naming.hunter_id and received_on > ${to} offset 0) later
@@ -54,7 +56,7 @@ function rowsJson(month: Month) {
             where d.last_day > ${to} and d.type = 'receipt' and d.state = 'live'
           ) or capture_ids <> '{}' and (select bool_or(named in ${laterDeliveries}) from unnest(capture_ids) named)
         ) as maybe_later
-      from payments group by 1
+      from ${payments} group by 1
     ) paid using (hunter_id)
     where u.role = 'hunter' order by ${byReading()}`);
 }
